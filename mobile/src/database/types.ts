@@ -1,0 +1,45 @@
+import type {
+  Measurement,
+  RecordContent,
+  RecordMetadata,
+  Settings,
+  Well,
+} from '@well/domain/records';
+import type { WellSummary } from '@well/domain/summary';
+import type { Observable } from 'rxjs';
+
+/** Each write validates the record, sets its metadata and resolves once it is on disk. */
+export type RecordWriter<StoredRecord extends RecordMetadata> = {
+  insert: (content: RecordContent<StoredRecord>) => Promise<StoredRecord>;
+  /** Stores all records or none. */
+  insertMany: (contents: RecordContent<StoredRecord>[]) => Promise<StoredRecord[]>;
+  /** A key with the value undefined removes that field; an absent key keeps it. */
+  update: (id: string, changes: Partial<RecordContent<StoredRecord>>) => Promise<StoredRecord>;
+  markDeleted: (id: string) => Promise<void>;
+  /** Reverts markDeleted. */
+  restore: (id: string) => Promise<void>;
+};
+
+/** Queries emit plain records and omit deleted ones. */
+export type Repository<StoredRecord extends RecordMetadata> = RecordWriter<StoredRecord> & {
+  observeById: (id: string) => Observable<StoredRecord | null>;
+};
+
+export type WellRecordRepository<StoredRecord extends RecordMetadata> = Repository<StoredRecord> & {
+  /** Emits the records of one well, oldest first. */
+  observeByWell: (wellId: string) => Observable<StoredRecord[]>;
+};
+
+export type WellListItem = { well: Well; summary: WellSummary };
+
+export type Database = {
+  wells: Repository<Well>;
+  measurements: WellRecordRepository<Measurement>;
+  settings: {
+    observe: () => Observable<Settings>;
+    update: (changes: Settings) => Promise<void>;
+  };
+  /** Emits every well with its cached summary, in no particular order. */
+  observeWellList: () => Observable<WellListItem[]>;
+  close: () => Promise<void>;
+};

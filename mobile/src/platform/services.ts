@@ -1,0 +1,85 @@
+import type { ComponentType } from 'react';
+import type { HashFunction, RxStorage } from 'rxdb';
+
+/** `blocked` means that only the system settings can grant the permission. */
+export type PermissionState = 'undetermined' | 'granted' | 'denied' | 'blocked';
+
+export type Permission = {
+  getState: () => Promise<PermissionState>;
+  requestAccess: () => Promise<PermissionState>;
+};
+
+export type RecordingListener = {
+  /** Receives consecutive mono buffers in [-1, 1], which the listener may retain. */
+  onSamples: (samples: Float32Array) => void;
+  /** Called at most once, when a call or another app takes the microphone. */
+  onInterruption: () => void;
+};
+
+/** An open microphone. Samples are discarded until the first playProbe call. */
+export type AudioSession = {
+  sampleRateHz: number;
+  /**
+   * Starts playback and resolves without waiting for its end. The listener replaces the previous
+   * one, and its first sample precedes the sound by less than 0.5 s.
+   */
+  playProbe: (probe: Float32Array, listener: RecordingListener) => Promise<void>;
+  /** Stops playback and releases the microphone. It is idempotent, and no callback follows it. */
+  close: () => void;
+};
+
+export type AudioService = {
+  permission: Permission;
+  openSession: () => Promise<AudioSession>;
+};
+
+export type GpsFix = { lat: number; lon: number; accuracyM?: number };
+
+export type LocationService = {
+  permission: Permission;
+  /** Rejects when location services are off or no fix arrives before the timeout. */
+  getCurrentFix: () => Promise<GpsFix>;
+};
+
+export type NetworkService = {
+  isOnline: () => boolean;
+  /** Returns the function that removes the listener. */
+  addListener: (onChange: () => void) => () => void;
+};
+
+export type SharedFile = { name: string; mimeType: string; content: Uint8Array | string };
+
+export type DeviceLocale = {
+  languageTag: string;
+  regionCode: string | null;
+  decimalSeparator: '.' | ',';
+};
+
+export type DateTimePickerProps = {
+  mode: 'date' | 'time';
+  value: Date;
+  maximumDate?: Date;
+  onConfirm: (value: Date) => void;
+  onDismiss: () => void;
+};
+
+/** Everything that touches the device. An entry point builds it and passes it to createApp. */
+export type Services = {
+  storage: RxStorage<unknown, unknown>;
+  hashFunction: HashFunction;
+  getCurrentTime: () => Date;
+  generateId: () => string;
+  locale: DeviceLocale;
+  audio: AudioService;
+  location: LocationService;
+  network: NetworkService;
+  shareFile: (file: SharedFile) => Promise<void>;
+  openSystemSettings: () => Promise<void>;
+  playHaptic: (kind: 'selection' | 'success' | 'error') => void;
+  /** Keeps the screen on until the returned function is called. */
+  acquireWakeLock: () => () => void;
+  /** Records an error that the user has been shown in other words, or that needs no message. */
+  logError: (error: unknown) => void;
+  /** The system picker. It is open while it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+};
