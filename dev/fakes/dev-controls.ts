@@ -1,0 +1,76 @@
+import type { PermissionState } from '../../mobile/src/platform/services.ts';
+import type { ScenarioName } from '../simulator/index.ts';
+
+/** What the user chooses in the system's permission dialog. */
+export type PermissionAnswer = Exclude<PermissionState, 'undetermined'>;
+
+export type DevState = {
+  scenarioName: ScenarioName;
+  microphonePermission: PermissionState;
+  microphoneAnswer: PermissionAnswer;
+  /** Makes openSession reject, as it does during a call. */
+  isMicrophoneBusy: boolean;
+  locationPermission: PermissionState;
+  locationAnswer: PermissionAnswer;
+  /** With `pending`, getCurrentFix settles only after another value is selected. */
+  gpsResult: 'fix' | 'failure' | 'pending';
+  isOffline: boolean;
+  isWriteFailing: boolean;
+  /** Only the phone entry has a device microphone and GPS to select. */
+  sensorSource: 'simulated' | 'device';
+};
+
+export type DevControls = {
+  /** Returns the same object until the next setState call. */
+  getState: () => DevState;
+  setState: (changes: Partial<DevState>) => void;
+  /** Returns the function that removes the listener. */
+  addChangeListener: (listener: () => void) => () => void;
+  interruptAudio: () => void;
+  /** Returns the function that removes the listener. */
+  addInterruptionListener: (listener: () => void) => () => void;
+};
+
+const DEFAULT_STATE: DevState = {
+  scenarioName: 'clearEcho',
+  microphonePermission: 'undetermined',
+  microphoneAnswer: 'granted',
+  isMicrophoneBusy: false,
+  locationPermission: 'undetermined',
+  locationAnswer: 'granted',
+  gpsResult: 'fix',
+  isOffline: false,
+  isWriteFailing: false,
+  sensorSource: 'simulated',
+};
+
+function createEmitter() {
+  const listeners = new Set<() => void>();
+  return {
+    addListener: (listener: () => void) => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    notifyListeners: () => {
+      for (const listener of [...listeners]) listener();
+    },
+  };
+}
+
+export function createDevControls(initialState: Partial<DevState> = {}): DevControls {
+  let state = { ...DEFAULT_STATE, ...initialState };
+  const changeEmitter = createEmitter();
+  const interruptionEmitter = createEmitter();
+  return {
+    getState: () => state,
+    setState: (changes) => {
+      state = { ...state, ...changes };
+      changeEmitter.notifyListeners();
+    },
+    addChangeListener: changeEmitter.addListener,
+    interruptAudio: interruptionEmitter.notifyListeners,
+    addInterruptionListener: interruptionEmitter.addListener,
+  };
+}
