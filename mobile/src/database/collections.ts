@@ -1,0 +1,50 @@
+import type { Measurement, RecordMetadata, Well } from '@well/domain/records';
+import { addRxPlugin, type MigrationStrategies, type RxCollection, type RxDatabase } from 'rxdb';
+import { RxDBMigrationSchemaPlugin } from 'rxdb/plugins/migration-schema';
+import { createDocumentStore, type DocumentStore } from './document-store.ts';
+import {
+  RECORD_SCHEMA,
+  SETTINGS_SCHEMA,
+  SUMMARY_SCHEMA,
+  type DocumentSchema,
+  type RecordDocument,
+} from './schemas.ts';
+
+addRxPlugin(RxDBMigrationSchemaPlugin);
+
+export type RecordStore<StoredRecord extends RecordMetadata> = DocumentStore<
+  RecordDocument<StoredRecord>
+>;
+
+export type Stores = Awaited<ReturnType<typeof openStores>>;
+
+/**
+ * Resolves after pending migrations. migrationStrategies[n] converts a document from version
+ * n - 1 to n, so the schema version is the number of strategies.
+ */
+export async function openStore<Document>(
+  rxDatabase: RxDatabase,
+  name: string,
+  schema: DocumentSchema<Document>,
+  migrationStrategies: MigrationStrategies = {},
+): Promise<DocumentStore<Document>> {
+  const version = Object.keys(migrationStrategies).length;
+  const collections = await rxDatabase.addCollections({
+    [name]: { schema: { ...schema, version }, migrationStrategies },
+  });
+  return createDocumentStore(collections[name] as RxCollection<Document>);
+}
+
+export async function openStores(rxDatabase: RxDatabase) {
+  return {
+    wells: await openStore<RecordDocument<Well>>(rxDatabase, 'wells', RECORD_SCHEMA),
+    measurements: await openStore<RecordDocument<Measurement>>(
+      rxDatabase,
+      'measurements',
+      RECORD_SCHEMA,
+    ),
+    // When WellSummary changes shape, add a strategy that returns null: it drops the cached values.
+    summaries: await openStore(rxDatabase, 'summaries', SUMMARY_SCHEMA),
+    settings: await openStore(rxDatabase, 'settings', SETTINGS_SCHEMA),
+  };
+}

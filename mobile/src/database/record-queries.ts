@@ -1,0 +1,34 @@
+import type { RecordMetadata } from '@well/domain/records';
+import { filter, map, startWith, switchMap, type Observable } from 'rxjs';
+import type { RecordStore } from './collections.ts';
+
+export async function findRecordsByWell<StoredRecord extends RecordMetadata>(
+  store: RecordStore<StoredRecord>,
+  wellId: string,
+): Promise<StoredRecord[]> {
+  const documents = await store.findByFields({ isDeleted: false, wellId });
+  return documents.map(({ record }) => record);
+}
+
+export function observeRecordsByWell<StoredRecord extends RecordMetadata>(
+  store: RecordStore<StoredRecord>,
+  wellId: string,
+): Observable<StoredRecord[]> {
+  return store.observeChanges().pipe(
+    filter((documents) => documents.some((document) => document.wellId === wellId)),
+    startWith(null),
+    switchMap(() => findRecordsByWell(store, wellId)),
+  );
+}
+
+export function observeRecord<StoredRecord extends RecordMetadata>(
+  store: RecordStore<StoredRecord>,
+  id: string,
+): Observable<StoredRecord | null> {
+  return store.observeChanges().pipe(
+    filter((documents) => documents.some((document) => document.id === id)),
+    startWith(null),
+    switchMap(() => store.findByIds([id])),
+    map(([document]) => (document === undefined || document.isDeleted ? null : document.record)),
+  );
+}

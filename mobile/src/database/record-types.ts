@@ -1,0 +1,30 @@
+import {
+  measurementSchema,
+  wellSchema,
+  type Measurement,
+  type RecordMetadata,
+  type Well,
+} from '@well/domain/records';
+import type { Validator } from './validation.ts';
+
+export type RecordType<StoredRecord extends RecordMetadata> = {
+  validator: Validator<StoredRecord>;
+  getWellId: (record: StoredRecord) => string;
+};
+
+/** A type whose records belong to a well. */
+export type WellRecordType<StoredRecord extends RecordMetadata> = RecordType<StoredRecord> & {
+  /** Returns the timestamp that orders a well's records. */
+  getTimestamp: (record: StoredRecord) => string;
+};
+
+export const WELL_TYPE: RecordType<Well> = {
+  validator: wellSchema,
+  getWellId: ({ id }) => id,
+};
+
+export const MEASUREMENT_TYPE: WellRecordType<Measurement> = {
+  validator: measurementSchema,
+  getWellId: ({ wellId }) => wellId,
+  getTimestamp: ({ takenAt }) => takenAt,
+};

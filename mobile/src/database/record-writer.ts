@@ -1,0 +1,107 @@
+import type { RecordContent, RecordMetadata, Well } from '@well/domain/records';
+import type { RxDocumentData } from 'rxdb';
+import type { Services } from '../platform/services.ts';
+import type { RecordStore } from './collections.ts';
+import type { RecordType } from './record-types.ts';
+import type { RecordDocument } from './schemas.ts';
+import type { SummaryCache } from './summary-cache.ts';
+import type { TaskQueue } from './task-queue.ts';
+import type { RecordWriter } from './types.ts';
+import { validateFields } from './validation.ts';
+
+export type WriteContext = Pick<Services, 'getCurrentTime' | 'generateId'> & {
+  writeQueue: TaskQueue;
+  wellStore: RecordStore<Well>;
+  summaryCache: SummaryCache;
+};
+
+export function createRecordWriter<StoredRecord extends RecordMetadata>(
+  store: RecordStore<StoredRecord>,
+  { validator, getWellId }: RecordType<StoredRecord>,
+  { getCurrentTime, generateId, writeQueue, wellStore, summaryCache }: WriteContext,
+): RecordWriter<StoredRecord> {
+  type Document = RecordDocument<StoredRecord>;
+
+  function buildDocument(content: object, deleted: boolean, previous?: StoredRecord): Document {
+    // updatedAt must increase even when the device clock has been set back.
+    const minTimeMs = previous === undefined ? -Infinity : Date.parse(previous.updatedAt) + 1;
+    const record = validateFields(validator, {
+      ...previous,
+      ...content,
+      id: previous?.id ?? generateId(),
+      updatedAt: new Date(Math.max(getCurrentTime().getTime(), minTimeMs)).toISOString(),
+      writeId: generateId(),
+      deleted,
+    });
+    return { id: record.id, wellId: getWellId(record), isDeleted: deleted, record };
+  }
+
+  async function getDocument(id: string): Promise<RxDocumentData<Document>> {
+    const [document] = await store.findByIds([id]);
+    if (document === undefined) throw new Error(`No record has id ${id}`);
+    return document;
+  }
+
+  /** A record of a missing or deleted well would be reported as saved and never be shown. */
+  async function assertWellsExist(documents: Document[]): Promise<void> {
+    const childDocuments = documents.filter(({ id, wellId }) => id !== wellId);
+    for (const wellId of new Set(childDocuments.map((document) => document.wellId))) {
+      const [well] = await wellStore.findByIds([wellId]);
+      if (well === undefined || well.isDeleted) {
+        throw new Error(`wellId ${wellId} refers to a missing or deleted well`);
+      }
+    }
+  }
+
+  async function insertDocuments(documents: Document[]): Promise<void> {
+    await assertWellsExist(documents);
+    await summaryCache.writeAndRefresh(
+      documents.map(({ wellId }) => wellId),
+      () => store.writeDocuments(documents.map((document) => ({ document }))),
+    );
+  }
+
+  function replaceDocument(previous: RxDocumentData<Document>, document: Document): Promise<void> {
+    return summaryCache.writeAndRefresh([document.wellId], () =>
+      store.writeDocuments([{ previous, document }]),
+    );
+  }
+
+  async function insertRecord(content: RecordContent<StoredRecord>): Promise<StoredRecord> {
+    const document = buildDocument(content, false);
+    await insertDocuments([document]);
+    return document.record;
+  }
+
+  async function insertRecords(contents: RecordContent<StoredRecord>[]): Promise<StoredRecord[]> {
+    const documents = contents.map((content) => buildDocument(content, false));
+    await insertDocuments(documents);
+    return documents.map(({ record }) => record);
+  }
+
+  async function updateRecord(id: string, changes: object): Promise<StoredRecord> {
+    const previous = await getDocument(id);
+    if (previous.isDeleted) throw new Error(`The record with id ${id} is deleted`);
+    const document = buildDocument(changes, false, previous.record);
+    if (document.wellId !== previous.wellId) {
+      throw new Error(`wellId must remain ${previous.wellId}, received ${document.wellId}`);
+    }
+    await assertWellsExist([document]);
+    await replaceDocument(previous, document);
+    return document.record;
+  }
+
+  async function setDeleted(id: string, deleted: boolean): Promise<void> {
+    const previous = await getDocument(id);
+    if (previous.isDeleted === deleted) return;
+    await replaceDocument(previous, buildDocument({}, deleted, previous.record));
+  }
+
+  return {
+    insert: (content) => writeQueue.runTask(() => insertRecord(content)),
+    insertMany: (contents) => writeQueue.runTask(() => insertRecords(contents)),
+    update: (id, changes) => writeQueue.runTask(() => updateRecord(id, changes)),
+    markDeleted: (id) => writeQueue.runTask(() => setDeleted(id, true)),
+    restore: (id) => writeQueue.runTask(() => setDeleted(id, false)),
+  };
+}

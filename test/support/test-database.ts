@@ -1,0 +1,82 @@
+import { createHash } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { openDatabase, type DatabaseServices } from '../../mobile/src/database/open-database.ts';
+import type { SqliteDriver } from '../../mobile/src/database/sqlite/driver.ts';
+import { createSqliteStorage } from '../../mobile/src/database/sqlite/storage.ts';
+import type { Database } from '../../mobile/src/database/types.ts';
+import { generateSequentialId } from './factories.ts';
+import { openNodeSqliteDriver } from './node-sqlite-driver.ts';
+
+/** Runs before each SQL statement. An exception makes the statement fail. */
+type StatementHook = (sql: string, parameters: string[]) => void;
+
+export type DatabaseTestContext = ReturnType<typeof createDatabaseTestContext>;
+
+/** Provides the database's services on a temporary SQLite file, for vitest and jest. */
+export function createDatabaseTestContext() {
+  const directory = mkdtempSync(join(tmpdir(), 'well-database-'));
+  const filePath = join(directory, 'test.sqlite');
+  const loggedErrors: unknown[] = [];
+  let currentTime = new Date('2026-06-15T12:00:00.000Z');
+  let statementHook: StatementHook | undefined;
+  let database: Database | undefined;
+
+  function openDriver(): SqliteDriver {
+    const driver = openNodeSqliteDriver(filePath);
+    return {
+      async runStatement(sql, parameters) {
+        statementHook?.(sql, parameters);
+        return driver.runStatement(sql, parameters);
+      },
+      async selectRows(sql, parameters) {
+        statementHook?.(sql, parameters);
+        return driver.selectRows(sql, parameters);
+      },
+      close: driver.close,
+    };
+  }
+
+  const services: DatabaseServices = {
+    storage: createSqliteStorage(openDriver),
+    async hashFunction(input) {
+      if (typeof input !== 'string') throw new TypeError('input must be a string');
+      return createHash('sha256').update(input).digest('hex');
+    },
+    getCurrentTime: () => currentTime,
+    generateId: generateSequentialId,
+    logError: (error) => loggedErrors.push(error),
+  };
+
+  return {
+    services,
+    filePath,
+    loggedErrors,
+    setCurrentTime(time: Date | string | number) {
+      currentTime = new Date(time);
+    },
+    setStatementHook(hook: StatementHook) {
+      statementHook = hook;
+    },
+    /** Fails the statements that match sqlPattern, by default all writes, until clearFailures. */
+    failStatements(sqlPattern = /^INSERT/) {
+      statementHook = (sql) => {
+        if (sqlPattern.test(sql)) throw new Error('disk I/O error');
+      };
+    },
+    clearFailures() {
+      statementHook = undefined;
+    },
+    /** Closes the previous database first, so a second call simulates a restart. */
+    async openDatabase(): Promise<Database> {
+      await database?.close();
+      database = await openDatabase(services);
+      return database;
+    },
+    async dispose() {
+      await database?.close();
+      rmSync(directory, { recursive: true, force: true });
+    },
+  };
+}
