@@ -1,0 +1,2 @@
+export { decodeRecording, encodeRecording } from './recording.ts';
+export { encodeWav } from './wav.ts';
