@@ -1,0 +1,15 @@
+import type { Kysely } from 'kysely';
+import { Migrator, type Migration } from 'kysely/migration';
+import { createMetadata } from './migrations/0001-create-metadata.ts';
+import type { DatabaseSchema } from './schema.ts';
+
+/** Applied in key order. A released migration is never edited or renamed. */
+const MIGRATIONS: Record<string, Migration> = {
+  '0001-create-metadata': { up: createMetadata },
+};
+
+export async function migrateDatabase(database: Kysely<DatabaseSchema>): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  if (error) throw new Error('Database migration failed', { cause: error });
+}
