@@ -1,0 +1,55 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'com.wellwaterdiagnostics.app';
+
+const config: ExpoConfig = {
+  name: 'Well Water Diagnostics',
+  slug: 'well-water-diagnostics',
+  version: '1.0.0',
+  scheme: 'wellwater',
+  platforms: ['ios', 'android'],
+  // The user points the speaker into the well, which must not rotate the screen.
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // The project template and the libraries declare these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-system-ui',
+    ['expo-splash-screen', { backgroundColor: '#F3F6F7', dark: { backgroundColor: '#07161F' } }],
+    [
+      'expo-audio',
+      {
+        microphonePermission:
+          'The microphone picks up the echo from your well to measure the water level. Recordings stay on your phone unless you share them.',
+        enableBackgroundPlayback: false,
+        enableBackgroundRecording: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location fills in the coordinates of a well while you stand beside it.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,35 @@
+import { Linking, Platform } from 'react-native';
+import { createSqliteStorage } from '../database/sqlite/storage.ts';
+import { createAudioService } from './audio/audio-service.ts';
+import { AndroidPickerDialog } from './date-time-picker/android-picker-dialog.tsx';
+import { IosPickerSheet } from './date-time-picker/ios-picker-sheet.tsx';
+import { generateId } from './generate-id.ts';
+import { playHaptic } from './haptics.ts';
+import { computeSha256 } from './hash.ts';
+import { getDeviceLocale } from './locale.ts';
+import { locationService } from './location.ts';
+import { logError } from './log-error.ts';
+import { createNetworkService } from './network.ts';
+import type { Services } from './services.ts';
+import { shareFile } from './share-file.ts';
+import { openExpoSqliteDriver } from './sqlite-driver.ts';
+import { acquireWakeLock } from './wake-lock.ts';
+
+export function createDeviceServices(): Services {
+  return {
+    storage: createSqliteStorage(openExpoSqliteDriver),
+    hashFunction: computeSha256,
+    getCurrentTime: () => new Date(),
+    generateId,
+    locale: getDeviceLocale(),
+    audio: createAudioService(),
+    location: locationService,
+    network: createNetworkService(),
+    shareFile,
+    openSystemSettings: () => Linking.openSettings(),
+    playHaptic,
+    acquireWakeLock,
+    logError,
+    DateTimePicker: Platform.OS === 'ios' ? IosPickerSheet : AndroidPickerDialog,
+  };
+}

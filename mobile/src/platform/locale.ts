@@ -1,0 +1,7 @@
+import { getLocales } from 'expo-localization';
+import type { DeviceLocale } from './services.ts';
+
+export function getDeviceLocale(): DeviceLocale {
+  const [{ languageTag, regionCode, decimalSeparator }] = getLocales();
+  return { languageTag, regionCode, decimalSeparator: decimalSeparator === ',' ? ',' : '.' };
+}

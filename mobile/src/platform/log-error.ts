@@ -1,0 +1,4 @@
+/** Writes to the device log: Logcat on Android and the unified log on iOS. */
+export function logError(error: unknown): void {
+  console.error(error);
+}
