@@ -1,0 +1,61 @@
+import type { Trace } from './alignment.ts';
+import { convertToLevelM, measureChirpLevelsM, summarizeChirpLevels } from './chirp-levels.ts';
+import type { Classification, DetectedEcho } from './echo-detection.ts';
+import { diagnoseFailure } from './failure.ts';
+import { classifyPipeEchoes } from './pipe-classification.ts';
+import { type MeasurementPlan, MIN_LEVEL_M } from './plan.ts';
+import { createPlotData } from './plot-data.ts';
+import { classifyShaftEchoes } from './shaft-classification.ts';
+import { stackTraces } from './stacking.ts';
+import type { LevelEstimate, LevelReading } from './types.ts';
+
+/** Classifies the whole trace, so that water below the search window is not replaced by a fitting. */
+export function classifyEchoes(trace: Trace, plan: MeasurementPlan): Classification {
+  const restrictToWindow = (echo: DetectedEcho | null) =>
+    echo && echo.depthM >= MIN_LEVEL_M && convertToLevelM(echo.depthM, plan) <= plan.maxLevelM
+      ? echo
+      : null;
+  const classification = plan.isWideShaft
+    ? classifyShaftEchoes(trace)
+    : classifyPipeEchoes(trace, plan);
+  return {
+    ...classification,
+    water: restrictToWindow(classification.water),
+    alternative: restrictToWindow(classification.alternative),
+  };
+}
+
+/** Returns the level that one chirp gives without the others. */
+export function estimateSingleChirpLevelM(
+  trace: Trace | null,
+  plan: MeasurementPlan,
+): number | null {
+  const water = trace && classifyEchoes(trace, plan).water;
+  return water && convertToLevelM(water.depthM, plan);
+}
+
+function capConfidence(reading: LevelReading): LevelReading {
+  return reading.confidence === 'high' ? { ...reading, confidence: 'medium' } : reading;
+}
+
+/** Combines the chirps processed so far. singleChirpLevelsM is reported when they give no level. */
+export function estimateFromTraces(
+  traces: (Trace | null)[],
+  singleChirpLevelsM: (number | null)[],
+  plan: MeasurementPlan,
+): LevelEstimate {
+  const stackedTrace = stackTraces(traces.filter((trace) => trace !== null));
+  const classification = classifyEchoes(stackedTrace, plan);
+  const plotData = createPlotData(stackedTrace, classification, plan);
+  const [reading, alternativeReading] = [classification.water, classification.alternative].map(
+    (echo) => echo && summarizeChirpLevels(measureChirpLevelsM(echo, traces, plan)),
+  );
+
+  if (!reading) {
+    const reason = diagnoseFailure(stackedTrace, singleChirpLevelsM);
+    return { status: 'failed', reason, chirpLevelsM: singleChirpLevelsM, ...plotData };
+  }
+  if (!alternativeReading) return { status: 'ok', ...reading, candidates: [], ...plotData };
+  const candidates = [reading, alternativeReading].map(capConfidence);
+  return { status: 'ok', ...reading, confidence: 'low', candidates, ...plotData };
+}

@@ -1,0 +1,89 @@
+import type { Trace } from './alignment.ts';
+import {
+  type Classification,
+  computeNearEchoAmplitude,
+  type DetectedEcho,
+  detectEchoes,
+  isDistinctEcho,
+} from './echo-detection.ts';
+import { computeMaxOpenAirAmplitude, computeWallLossNp } from './physics.ts';
+import { getCenterHz, type MeasurementPlan, MIN_LEVEL_M } from './plan.ts';
+import { removeRepeats } from './repeats.ts';
+
+/** Wall loss as a multiple of a smooth pipe's, for used casing and for rusty steel or rock. */
+const TYPICAL_WALL_LOSS_FACTOR = 1.5;
+const ROUGH_WALL_LOSS_FACTOR = 3;
+/** Full-band over low-band amplitude. An even reflector has at most 1, a thin fitting about 1.5. */
+const MAX_EVEN_TILT = 1.05;
+/** The mouth sends most of a low tone down again, so water's repeat keeps at least this share. */
+const MIN_WATER_REPEAT_RATIO = 0.5;
+/** A repeat lies at twice the depth within about one pulse width. */
+const REPEAT_TOLERANCE_M = 0.25;
+/** A pipe returns at least this share of the direct sound from a full reflector, before wall loss. */
+const MIN_WATER_STRENGTH = 0.015;
+/** Water reflects more than any fitting, less what the fittings above it hold back. */
+const MIN_DOMINANCE_RATIO = 0.7;
+/** Another echo that could be water is an alternative from this share of the best one's strength. */
+const MIN_ALTERNATIVE_RATIO = 0.7;
+
+function computeSmoothLossNp(echo: DetectedEcho, plan: MeasurementPlan): number {
+  return computeWallLossNp(plan.pipe, getCenterHz(plan.lowBand), echo.depthM);
+}
+
+/**
+ * Returns the amplitude that the echo would have without wall loss. The weaker band counts,
+ * because water reflects both, whereas a thin fitting passes low frequencies.
+ */
+function computeStrength(echo: DetectedEcho, plan: MeasurementPlan): number {
+  const lossNp = ROUGH_WALL_LOSS_FACTOR * computeSmoothLossNp(echo, plan);
+  return Math.min(echo.amplitude, echo.lowBandAmplitude) * Math.exp(lossNp);
+}
+
+function hasStrongRepeat(
+  echo: DetectedEcho,
+  echoes: DetectedEcho[],
+  plan: MeasurementPlan,
+): boolean {
+  const lossNp = TYPICAL_WALL_LOSS_FACTOR * computeSmoothLossNp(echo, plan);
+  const minAmplitude = MIN_WATER_REPEAT_RATIO * echo.lowBandAmplitude * Math.exp(-lossNp);
+  return echoes.some(
+    (other) =>
+      Math.abs(other.depthM - 2 * echo.depthM) <= REPEAT_TOLERANCE_M &&
+      other.lowBandAmplitude >= minAmplitude,
+  );
+}
+
+/** Water shows itself by a strong repeat, or else by an even spectrum that no wall could return. */
+function canBeWater(echo: DetectedEcho, echoes: DetectedEcho[], plan: MeasurementPlan): boolean {
+  const strength = computeStrength(echo, plan);
+  if (strength < MIN_WATER_STRENGTH) return false;
+  if (hasStrongRepeat(echo, echoes, plan)) return true;
+  return (
+    echo.amplitude <= MAX_EVEN_TILT * echo.lowBandAmplitude &&
+    strength > computeMaxOpenAirAmplitude(echo.depthM)
+  );
+}
+
+/** Decides which echo of a cased well is the water. */
+export function classifyPipeEchoes(trace: Trace, plan: MeasurementPlan): Classification {
+  const echoes = detectEchoes(trace).filter((echo) => isDistinctEcho(echo, trace));
+  const firstReturns = removeRepeats(echoes, trace, plan);
+  const reflectors = firstReturns
+    .filter((echo) => echo.depthM >= MIN_LEVEL_M)
+    .map((echo) => ({ ...echo, strength: computeStrength(echo, plan) }))
+    .sort((first, second) => second.strength - first.strength);
+  const maxStrength = Math.max(reflectors[0]?.strength ?? 0, computeNearEchoAmplitude(trace));
+  const [water = null, runnerUp = null] = reflectors.filter(
+    (echo) => echo.strength >= MIN_DOMINANCE_RATIO * maxStrength && canBeWater(echo, echoes, plan),
+  );
+  const alternative =
+    water && runnerUp && runnerUp.strength >= MIN_ALTERNATIVE_RATIO * water.strength
+      ? runnerUp
+      : null;
+  return {
+    water,
+    alternative,
+    fittings: reflectors.filter((echo) => echo !== water && echo !== alternative),
+    repeats: echoes.filter((echo) => !firstReturns.includes(echo)),
+  };
+}
