@@ -1,7 +1,7 @@
 import type { Measurement, RecordMetadata, Well } from '@well/domain/records';
-import { addRxPlugin, type MigrationStrategies, type RxCollection, type RxDatabase } from 'rxdb';
-import { RxDBMigrationSchemaPlugin } from 'rxdb/plugins/migration-schema';
+import type { MigrationStrategies, RxCollection, RxDatabase } from 'rxdb';
 import { createDocumentStore, type DocumentStore } from './document-store.ts';
+import { migrateCollection } from './migration.ts';
 import {
   RECORD_SCHEMA,
   SETTINGS_SCHEMA,
@@ -9,8 +9,6 @@ import {
   type DocumentSchema,
   type RecordDocument,
 } from './schemas.ts';
-
-addRxPlugin(RxDBMigrationSchemaPlugin);
 
 export type RecordStore<StoredRecord extends RecordMetadata> = DocumentStore<
   RecordDocument<StoredRecord>
@@ -30,9 +28,11 @@ export async function openStore<Document>(
 ): Promise<DocumentStore<Document>> {
   const version = Object.keys(migrationStrategies).length;
   const collections = await rxDatabase.addCollections({
-    [name]: { schema: { ...schema, version }, migrationStrategies },
+    [name]: { schema: { ...schema, version }, migrationStrategies, autoMigrate: false },
   });
-  return createDocumentStore(collections[name] as RxCollection<Document>);
+  const collection = collections[name] as RxCollection<Document>;
+  await migrateCollection(collection);
+  return createDocumentStore(collection);
 }
 
 export async function openStores(rxDatabase: RxDatabase) {

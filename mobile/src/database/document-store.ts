@@ -4,7 +4,8 @@ import {
   normalizeMangoQuery,
   prepareQuery,
   type BulkWriteRow,
-  type MangoQuery,
+  type MangoQuerySelector,
+  type MangoQuerySortPart,
   type RxCollection,
   type RxDocumentData,
 } from 'rxdb';
@@ -17,7 +18,7 @@ type DocumentWrite<Document> = { document: Document; previous?: RxDocumentData<D
 
 export type DocumentStore<Document> = {
   findByIds: (ids: string[]) => Promise<RxDocumentData<Document>[]>;
-  /** Returns the documents whose fields equal the given values. */
+  /** Returns the documents whose fields equal the given values, in primary key order. */
   findByFields: (fields: Partial<Document>) => Promise<RxDocumentData<Document>[]>;
   writeDocuments: (writes: DocumentWrite<Document>[]) => Promise<void>;
   /** Removes documents permanently. */
@@ -35,7 +36,8 @@ export function createDocumentStore<Document>(
   collection: RxCollection<Document>,
 ): DocumentStore<Document> {
   const { storageInstance } = collection;
-  const schema = collection.schema.jsonSchema;
+  const { jsonSchema: schema, primaryPath } = collection.schema;
+  const primaryKeyOrder: MangoQuerySortPart = { [primaryPath]: 'asc' };
 
   async function writeRows(rows: BulkWriteRow<Document>[]): Promise<void> {
     if (rows.length === 0) return;
@@ -51,7 +53,10 @@ export function createDocumentStore<Document>(
     findByIds: (ids) => storageInstance.findDocumentsById(ids, false),
 
     async findByFields(fields) {
-      const query = { selector: { ...fields, _deleted: false } } as MangoQuery<Document>;
+      const query = {
+        selector: { ...fields, _deleted: false } as MangoQuerySelector<Document>,
+        sort: [primaryKeyOrder as MangoQuerySortPart<Document>],
+      };
       const preparedQuery = prepareQuery(schema, normalizeMangoQuery(schema, query));
       return (await storageInstance.query(preparedQuery)).documents;
     },
