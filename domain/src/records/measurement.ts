@@ -55,6 +55,14 @@ export function getValueRange(kind: MeasurementKind): Range {
   return kind === 'depth' ? LIMITS.depthM : LIMITS.levelM;
 }
 
+/** measurements must be ordered oldest first. */
+export function findLatestMeasurement(
+  measurements: readonly Measurement[],
+  kind: MeasurementKind,
+): Measurement | undefined {
+  return measurements.filter((measurement) => measurement.kind === kind).at(-1);
+}
+
 function findValueError({ kind, valueM, flowM3h, levelStatus }: Measurement): string | undefined {
   const maxValueM = getValueRange(kind).max;
   if (valueM !== undefined && valueM > maxValueM) {

@@ -42,3 +42,14 @@ export function sortByTimestamp<Item>(
     .sort((first, second) => first.timeMs - second.timeMs)
     .map(({ item }) => item);
 }
+
+/**
+ * Returns the timestamp with new wall-clock fields. A timestamp from another time zone keeps its
+ * offset; one from the device's zone gets the offset of the new date, which may differ in summer.
+ */
+export function replaceWallClockTime(timestamp: string, wallClockTime: Date): string {
+  const localTimestamp = formatLocalTimestamp(wallClockTime);
+  const isInDeviceZone = Math.abs(+parseWallClockTime(timestamp) - Date.parse(timestamp)) < 1000;
+  if (isInDeviceZone) return localTimestamp;
+  return localTimestamp.slice(0, 19) + (timestamp.endsWith('Z') ? 'Z' : timestamp.slice(-6));
+}
