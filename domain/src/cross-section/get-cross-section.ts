@@ -1,0 +1,12 @@
+import { findLatestMeasurement, type Measurement, type Well } from '../records/index.ts';
+import type { CrossSection } from './types.ts';
+
+/** Returns the well as last measured. measurements must be ordered oldest first. */
+export function getCrossSection(well: Well, measurements: readonly Measurement[]): CrossSection {
+  const staticLevel = findLatestMeasurement(measurements, 'static_level');
+  return {
+    ...well,
+    waterLevelM: staticLevel?.levelStatus === 'flowing' ? 0 : staticLevel?.valueM,
+    measuredDepthM: findLatestMeasurement(measurements, 'depth')?.valueM,
+  };
+}

@@ -1,0 +1,2 @@
+export * from './plausibility.ts';
+export * from './well-geometry.ts';
