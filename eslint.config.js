@@ -37,6 +37,8 @@ export default defineConfig(
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      // react-native-svg deprecates x and y as transforms, which also flags them as positions.
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
       '@typescript-eslint/switch-exhaustiveness-check': 'error',

@@ -1,0 +1,25 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ColorName } from './theme/colors.ts';
+import { TEXT_VARIANTS, type TextVariant } from './theme/typography.ts';
+import { useColors } from './theme/use-colors.ts';
+
+/** Large text stops scaling at this size, so that a reading still fits on one line. */
+const MAX_SCALED_FONT_SIZE = 44;
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+};
+
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+  const colors = useColors();
+  const variantStyle = TEXT_VARIANTS[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / variantStyle.fontSize)}
+      style={[variantStyle, { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      {...props}
+    />
+  );
+}
