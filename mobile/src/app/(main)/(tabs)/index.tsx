@@ -1,0 +1,1 @@
+export { WellsScreen as default } from '../../../features/wells/wells-screen.tsx';

@@ -1,0 +1,1 @@
+export { LevelMeterScreen as default } from '../../features/level-meter/level-meter-screen.tsx';

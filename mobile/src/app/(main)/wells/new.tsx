@@ -1,0 +1,1 @@
+export { WellFormScreen as default } from '../../../features/well-form/well-form-screen.tsx';

@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '../../platform/services-context.ts';
+import type { Permission, PermissionState } from '../../platform/services.ts';
+
+/** Tracks a permission, which can change in the system settings while the app is inactive. */
+export function usePermission(permission: Permission) {
+  const { logError } = useServices();
+  const [state, setState] = useState<PermissionState>();
+
+  useEffect(() => {
+    function refreshState() {
+      permission.getState().then(setState, logError);
+    }
+    refreshState();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') refreshState();
+    });
+    return () => subscription.remove();
+  }, [permission, logError]);
+
+  /** Resolves to true when the permission is granted. */
+  async function requestAccess(): Promise<boolean> {
+    if (state === 'granted') return true;
+    const newState = await permission.requestAccess();
+    setState(newState);
+    return newState === 'granted';
+  }
+
+  return { state, isDenied: state === 'denied' || state === 'blocked', requestAccess };
+}

@@ -1,0 +1,80 @@
+import { LIMITS } from '@well/domain/records';
+import Activity from 'lucide-react-native/icons/activity';
+import Mic from 'lucide-react-native/icons/mic';
+import { Button } from '../../ui/button.tsx';
+import { FieldRow } from '../../ui/field.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { FormNumberField } from '../forms/form-number-field.tsx';
+import { GuidanceCard } from './guidance-card.tsx';
+import type { MeterController } from './meter-controller.ts';
+import { LevelKindControl, ManualEntryButton } from './meter-controls.tsx';
+import { MeterFrame } from './meter-frame.tsx';
+import { TapeCorrectionNotice } from './tape-correction-notice.tsx';
+
+type GuidanceViewProps = { meter: MeterController; needsPermission: boolean };
+
+export function GuidanceView({ meter, needsPermission }: GuidanceViewProps) {
+  const { control, log } = meter;
+  return (
+    <MeterFrame
+      meter={meter}
+      footer={
+        <>
+          <Row wrap gap="sm">
+            <Button
+              grow
+              variant="secondary"
+              icon={Activity}
+              label="Track live"
+              onPress={meter.startTracking}
+            />
+            <ManualEntryButton meter={meter} />
+          </Row>
+          <Button label="Measure" onPress={meter.startMeasurement} />
+        </>
+      }
+    >
+      <LevelKindControl meter={meter} />
+      {needsPermission && (
+        <Notice
+          tone="info"
+          icon={Mic}
+          message="Your phone will ask for the microphone, to hear the echoes. The sound stays on this phone."
+        />
+      )}
+      {!log && (
+        <FieldRow>
+          <FormNumberField
+            control={control}
+            name="totalDepthM"
+            label="Approximate depth"
+            quantity="length"
+            range={LIMITS.totalDepthM}
+            requiredMessage="Enter about how deep the well is."
+            hint="If unsure, guess deeper"
+          />
+          <FormNumberField
+            control={control}
+            name="casingDiameterMm"
+            label="Casing diameter"
+            quantity="diameter"
+            range={LIMITS.casingDiameterMm}
+            hint="Optional, but needed for a wide dug well"
+          />
+        </FieldRow>
+      )}
+      <FormNumberField
+        control={control}
+        name="airTempC"
+        label="Air temperature inside the well"
+        quantity="temperature"
+        range={LIMITS.airTempC}
+        requiredMessage="Enter the air temperature inside the well."
+        hint="About as cool as the well’s water, whatever the weather."
+      />
+      <GuidanceCard />
+      {log && <TapeCorrectionNotice well={log.well} />}
+    </MeterFrame>
+  );
+}

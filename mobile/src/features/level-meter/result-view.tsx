@@ -1,0 +1,97 @@
+import type { SuccessfulEstimate } from '@well/domain/acoustics';
+import { findPreviousReading } from '@well/domain/geometry';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { SaveFooter } from '../forms/save-footer.tsx';
+import { CandidatePicker } from './candidate-picker.tsx';
+import { nameCandidateEchoes, orderCandidates } from './candidates.ts';
+import { EchoCard } from './echo-card.tsx';
+import { LevelFigure } from './level-figure.tsx';
+import type { MeterController } from './meter-controller.ts';
+import { LevelKindControl, ManualEntryButton, WaterConditionRows } from './meter-controls.tsx';
+import { MeterFrame } from './meter-frame.tsx';
+import type { FinishedState } from './meter-states.ts';
+import { LevelChangeRow, ReadingQuality, ResultActions } from './result-details.tsx';
+
+type ResultViewProps = {
+  meter: MeterController;
+  state: FinishedState;
+  estimate: SuccessfulEstimate;
+};
+
+export function ResultView({ meter, state, estimate }: ResultViewProps) {
+  const { takenAt } = state;
+  const kind = useWatch({ control: meter.control, name: 'kind' });
+  const [candidateIndex, setCandidateIndex] = useState(-1);
+  const previous = findPreviousReading({ kind, takenAt }, meter.log?.measurements ?? []);
+  const candidates = orderCandidates(estimate.candidates, previous?.valueM);
+  const isAmbiguous = candidates.length > 0;
+  const reading = isAmbiguous ? estimate.candidates[candidateIndex] : estimate;
+  const quality = reading && (
+    <ReadingQuality
+      reading={reading}
+      soundSpeedFactor={state.recording.settings.soundSpeedFactor}
+    />
+  );
+
+  return (
+    <MeterFrame
+      meter={meter}
+      footer={
+        <>
+          <Row wrap gap="sm">
+            <Button
+              grow
+              variant="secondary"
+              icon={RotateCcw}
+              label="Repeat"
+              onPress={meter.startMeasurement}
+            />
+            <ManualEntryButton meter={meter} />
+          </Row>
+          <SaveFooter
+            label={meter.saveLabel}
+            action={meter.saveAction}
+            onPress={reading && (() => meter.saveReading({ reading, takenAt }))}
+          />
+        </>
+      }
+    >
+      <LevelKindControl meter={meter} />
+      {isAmbiguous ? (
+        <>
+          <CandidatePicker
+            candidates={candidates}
+            selected={reading}
+            onSelect={(candidate) => setCandidateIndex(estimate.candidates.indexOf(candidate))}
+          />
+          {quality}
+        </>
+      ) : (
+        <LevelFigure levelM={estimate.levelM}>{quality}</LevelFigure>
+      )}
+      {reading?.confidence === 'low' && (
+        <Notice
+          tone="watch"
+          title="Treat this level with caution"
+          message="The echoes were unclear. Repeat, or check with a tape. You can save it, but diagnoses will not use it."
+        />
+      )}
+      <EchoCard
+        trace={estimate.trace}
+        echoes={nameCandidateEchoes(estimate, candidates)}
+        chirpLevelsM={reading?.chirpLevelsM ?? []}
+      />
+      <Card isList>
+        {previous && reading && <LevelChangeRow levelM={reading.levelM} previous={previous} />}
+        <WaterConditionRows meter={meter} />
+      </Card>
+      <ResultActions meter={meter} state={state} reading={reading} />
+    </MeterFrame>
+  );
+}

@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import { SnackbarProvider } from '../../ui/snackbar.tsx';
+import { useColors } from '../../ui/theme/use-colors.ts';
+import { usePreferences } from '../preferences/preferences-provider.tsx';
+
+function useStackOptions() {
+  return { headerShown: false, contentStyle: { backgroundColor: useColors().background } };
+}
+
+/** Shows only Welcome until the disclaimer is accepted, also for a deep link. */
+export function RootNavigator() {
+  const isAccepted = usePreferences().settings.disclaimerAcceptedAt !== undefined;
+  return (
+    <SnackbarProvider>
+      <Stack screenOptions={{ ...useStackOptions(), animation: 'fade' }}>
+        <Stack.Protected guard={isAccepted} redirectTo="welcome">
+          <Stack.Screen name="(main)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isAccepted} redirectTo="(main)">
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+      </Stack>
+    </SnackbarProvider>
+  );
+}
+
+export function MainNavigator() {
+  return <Stack screenOptions={useStackOptions()} />;
+}

@@ -1,0 +1,62 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { Badge } from '../../ui/badge.tsx';
+import { Figure } from '../../ui/figure.tsx';
+import { IconTile } from '../../ui/icon.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { SPACING } from '../../ui/theme/metrics.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+
+type LogRowProps = {
+  icon: LucideIcon;
+  title: string;
+  description: string;
+  figure?: { value: string; unit?: string };
+  qualifiers?: string[];
+  note?: string;
+  onPress: () => void;
+};
+
+export function LogRow({
+  icon,
+  title,
+  description,
+  figure,
+  qualifiers = [],
+  note,
+  onPress,
+}: LogRowProps) {
+  const figureText = figure && `${figure.value} ${figure.unit ?? ''}`.trim();
+  return (
+    <Touchable
+      label={[title, figureText, description, ...qualifiers, note].filter(Boolean).join(', ')}
+      accessibilityHint="Opens the entry to edit or delete it"
+      onPress={() => onPress()}
+    >
+      <Row gap="md" align="flex-start" style={{ paddingVertical: SPACING.md }}>
+        <IconTile icon={icon} />
+        <Column fill>
+          <Row wrap justify="space-between" style={{ columnGap: SPACING.sm }}>
+            <Text variant="label">{title}</Text>
+            {figure && <Figure variant="subheading" {...figure} />}
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+          {note !== undefined && (
+            <Text variant="caption" numberOfLines={2}>
+              {note}
+            </Text>
+          )}
+          {qualifiers.length > 0 && (
+            <Row wrap gap="xs" style={{ marginTop: SPACING.xs }}>
+              {qualifiers.map((qualifier) => (
+                <Badge key={qualifier} tone="watch" label={qualifier} />
+              ))}
+            </Row>
+          )}
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Measurement } from '@well/domain/records';
+import { useRouter } from 'expo-router';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Timer from 'lucide-react-native/icons/timer';
+import { useServices } from '../../platform/services-context.ts';
+import {
+  describeMethod,
+  formatMeasurementValue,
+  KIND_LABELS,
+  listQualifiers,
+} from '../measurements/measurement-text.ts';
+import { useFormatter } from '../preferences/preferences-provider.tsx';
+import { LogRow } from './log-row.tsx';
+
+const KIND_ICONS = {
+  static_level: Ruler,
+  dynamic_level: Ruler,
+  depth: ArrowDownToLine,
+  yield: Timer,
+};
+
+export function MeasurementRow({ measurement }: { measurement: Measurement }) {
+  const router = useRouter();
+  const formatter = useFormatter();
+  const { id, wellId, kind, method, takenAt } = measurement;
+  const dateText = formatter.formatRecentDate(takenAt, useServices().getCurrentTime());
+  return (
+    <LogRow
+      icon={method === 'acoustic' ? AudioWaveform : KIND_ICONS[kind]}
+      title={KIND_LABELS[kind]}
+      description={`${dateText} · ${describeMethod(measurement, formatter)}`}
+      figure={formatMeasurementValue(measurement, formatter)}
+      qualifiers={listQualifiers(measurement)}
+      note={measurement.note}
+      onPress={() => router.navigate(`/wells/${wellId}/measurements/${id}`)}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { getLocalDate } from '@well/domain/records';
+import type { WellSummary } from '@well/domain/summary';
+import { useRouter } from 'expo-router';
+import type { WellListItem } from '../../database/types.ts';
+import { useServices } from '../../platform/services-context.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { Card } from '../../ui/card.tsx';
+import { Figure } from '../../ui/figure.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { Touchable } from '../../ui/touchable.tsx';
+import { formatMeasurementValue, listQualifiers } from '../measurements/measurement-text.ts';
+import { useFormatter } from '../preferences/preferences-provider.tsx';
+import { describeWell } from './well-text.ts';
+
+function useLevelTexts({ lastStaticLevel: level, lastMeasuredAt }: WellSummary) {
+  const formatter = useFormatter();
+  const now = useServices().getCurrentTime();
+  const details = level
+    ? [formatter.formatRecentDate(level.takenAt, now), ...listQualifiers(level)]
+    : [];
+  if (
+    lastMeasuredAt !== undefined &&
+    getLocalDate(lastMeasuredAt) !== getLocalDate(level?.takenAt ?? '')
+  ) {
+    details.push(`Last entry: ${formatter.formatRecentDate(lastMeasuredAt, now)}`);
+  }
+  const figure = level && formatMeasurementValue({ ...level, kind: 'static_level' }, formatter);
+  return {
+    value: figure?.value,
+    unit: figure?.unit && `${figure.unit} to water`,
+    detail: details.join(' · '),
+  };
+}
+
+export function WellCard({ item: { well, summary } }: { item: WellListItem }) {
+  const router = useRouter();
+  const description = describeWell(well, useFormatter());
+  const { value, unit, detail } = useLevelTexts(summary);
+  const status = summary.lastMeasuredAt === undefined ? 'No measurements' : undefined;
+  return (
+    <Touchable
+      label={[well.name, description, status, value, unit, detail].filter(Boolean).join(', ')}
+      onPress={() => router.navigate(`/wells/${well.id}`)}
+    >
+      <Card gap="sm">
+        <Row wrap gap="sm" align="flex-start" justify="space-between">
+          <Column style={{ flexShrink: 1 }}>
+            <Text variant="subheading" numberOfLines={2}>
+              {well.name}
+            </Text>
+            <Text variant="caption" color="textMuted" numberOfLines={2}>
+              {description}
+            </Text>
+          </Column>
+          {status !== undefined && <Badge tone="neutral" label={status} />}
+        </Row>
+        {detail !== '' && (
+          <Column>
+            {value !== undefined && <Figure variant="title" value={value} unit={unit} />}
+            <Text variant="caption" color="textMuted">
+              {detail}
+            </Text>
+          </Column>
+        )}
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,10 @@
+import type { Well } from '@well/domain/records';
+import type { Formatter } from '@well/domain/units';
+
+export const WELL_TYPE_LABELS = { private: 'Private', industrial: 'Industrial' };
+
+/** Returns "Private · 40 m deep", with the client's name in place of the type when there is one. */
+export function describeWell(well: Well, formatter: Formatter): string {
+  const depthText = formatter.formatShortQuantity(well.totalDepthM, 'length', 1);
+  return `${well.clientLabel ?? WELL_TYPE_LABELS[well.type]} · ${depthText} deep`;
+}
