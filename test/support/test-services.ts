@@ -1,0 +1,69 @@
+import { createDevControls, type DevState } from '../../dev/fakes/dev-controls.ts';
+import { createFakeAudio, type FakeAudioOptions } from '../../dev/fakes/fake-audio.ts';
+import { createFakeLocation } from '../../dev/fakes/fake-location.ts';
+import { createFakeNetwork } from '../../dev/fakes/fake-network.ts';
+import { injectWriteFailures } from '../../dev/fakes/write-failures.ts';
+import type { DatabaseServices } from '../../mobile/src/database/open-database.ts';
+import type { DeviceLocale, Services, SharedFile } from '../../mobile/src/platform/services.ts';
+import { TestDateTimePicker } from './test-date-time-picker.tsx';
+
+const DEFAULT_LOCALE: DeviceLocale = {
+  languageTag: 'en-GB',
+  regionCode: 'GB',
+  decimalSeparator: '.',
+};
+
+export type TestServiceOptions = {
+  /** The initial state of the stand-ins. */
+  controls?: Partial<DevState>;
+  /** By default the audio runs at ten times the speed of the fake timers. */
+  audio?: FakeAudioOptions;
+  locale?: DeviceLocale;
+};
+
+type SideEffects = {
+  sharedFiles: SharedFile[];
+  haptics: string[];
+  settingsOpenCount: number;
+  activeWakeLockCount: number;
+};
+
+export function createTestServices(
+  databaseServices: DatabaseServices,
+  options: TestServiceOptions,
+) {
+  const controls = createDevControls(options.controls);
+  const audio = createFakeAudio(controls, { bufferIntervalMs: 10, ...options.audio });
+  const sideEffects: SideEffects = {
+    sharedFiles: [],
+    haptics: [],
+    settingsOpenCount: 0,
+    activeWakeLockCount: 0,
+  };
+
+  const services: Services = {
+    ...databaseServices,
+    storage: injectWriteFailures(databaseServices.storage, controls),
+    locale: options.locale ?? DEFAULT_LOCALE,
+    audio,
+    location: createFakeLocation(controls),
+    network: createFakeNetwork(controls),
+    async shareFile(file) {
+      sideEffects.sharedFiles.push(file);
+    },
+    async openSystemSettings() {
+      sideEffects.settingsOpenCount += 1;
+    },
+    playHaptic(kind) {
+      sideEffects.haptics.push(kind);
+    },
+    acquireWakeLock() {
+      sideEffects.activeWakeLockCount += 1;
+      return () => {
+        sideEffects.activeWakeLockCount -= 1;
+      };
+    },
+    DateTimePicker: TestDateTimePicker,
+  };
+  return { services, controls, audio, sideEffects };
+}
