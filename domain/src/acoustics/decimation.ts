@@ -70,3 +70,9 @@ export function createDecimator(plan: MeasurementPlan, maxDurationS: number): De
 
   return { outputRateHz, appendSamples, getOutput: () => output.subarray(0, outputLength) };
 }
+
+/** Returns the RMS of the real input, of whose power the decimated samples hold one half. */
+export function computeInputRms(samples: ComplexSamples): number {
+  const sampleCount = samples.length / 2;
+  return Math.sqrt((2 * samples.reduce((sum, value) => sum + value * value, 0)) / sampleCount);
+}

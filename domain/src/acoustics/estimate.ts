@@ -9,8 +9,15 @@ import { classifyShaftEchoes } from './shaft-classification.ts';
 import { stackTraces } from './stacking.ts';
 import type { LevelEstimate, LevelReading } from './types.ts';
 
+/** Both arrays have one entry per processed chirp. */
+type ProcessedChirps = {
+  traces: (Trace | null)[];
+  singleChirpLevelsM: (number | null)[];
+  inputRms: number;
+};
+
 /** Classifies the whole trace, so that water below the search window is not replaced by a fitting. */
-export function classifyEchoes(trace: Trace, plan: MeasurementPlan): Classification {
+function classifyEchoes(trace: Trace, plan: MeasurementPlan): Classification {
   const restrictToWindow = (echo: DetectedEcho | null) =>
     echo && echo.depthM >= MIN_LEVEL_M && convertToLevelM(echo.depthM, plan) <= plan.maxLevelM
       ? echo
@@ -38,13 +45,24 @@ function capConfidence(reading: LevelReading): LevelReading {
   return reading.confidence === 'high' ? { ...reading, confidence: 'medium' } : reading;
 }
 
-/** Combines the chirps processed so far. singleChirpLevelsM is reported when they give no level. */
-export function estimateFromTraces(
-  traces: (Trace | null)[],
-  singleChirpLevelsM: (number | null)[],
+/** Combines the chirps processed so far. */
+export function estimateFromChirps(
+  { traces, singleChirpLevelsM, inputRms }: ProcessedChirps,
   plan: MeasurementPlan,
 ): LevelEstimate {
-  const stackedTrace = stackTraces(traces.filter((trace) => trace !== null));
+  const failure = { status: 'failed' as const, chirpLevelsM: [...singleChirpLevelsM] };
+  const validTraces = traces.filter((trace) => trace !== null);
+  if (validTraces.length === 0) {
+    const trace = { depthStepM: plan.maxLevelM, amplitudes: [0, 0] };
+    return {
+      ...failure,
+      reason: diagnoseFailure(null, singleChirpLevelsM, inputRms),
+      trace,
+      echoes: [],
+    };
+  }
+
+  const stackedTrace = stackTraces(validTraces);
   const classification = classifyEchoes(stackedTrace, plan);
   const plotData = createPlotData(stackedTrace, classification, plan);
   const [reading, alternativeReading] = [classification.water, classification.alternative].map(
@@ -52,8 +70,8 @@ export function estimateFromTraces(
   );
 
   if (!reading) {
-    const reason = diagnoseFailure(stackedTrace, singleChirpLevelsM);
-    return { status: 'failed', reason, chirpLevelsM: singleChirpLevelsM, ...plotData };
+    const reason = diagnoseFailure(stackedTrace, singleChirpLevelsM, inputRms);
+    return { ...failure, reason, ...plotData };
   }
   if (!alternativeReading) return { status: 'ok', ...reading, candidates: [], ...plotData };
   const candidates = [reading, alternativeReading].map(capConfidence);

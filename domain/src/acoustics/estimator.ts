@@ -1,4 +1,4 @@
-import { estimateFromTraces, estimateSingleChirpLevelM } from './estimate.ts';
+import { estimateFromChirps, estimateSingleChirpLevelM } from './estimate.ts';
 import { CHIRP_COUNT, createMeasurementPlan } from './plan.ts';
 import { createTraceExtractor } from './trace-extraction.ts';
 import type {
@@ -25,11 +25,8 @@ export function createLevelEstimator(settings: MeasurementSettings): LevelEstima
 
   function getEstimate(): LevelEstimate {
     const traces = extractor.getTraces();
-    const chirpLevelsM = [...singleChirpLevelsM];
-    if (traces.some((trace) => trace !== null))
-      return estimateFromTraces(traces, chirpLevelsM, plan);
-    const trace = { depthStepM: plan.maxLevelM, amplitudes: [0, 0] };
-    return { status: 'failed', reason: 'no_sound', chirpLevelsM, trace, echoes: [] };
+    const inputRms = extractor.getInputRms();
+    return estimateFromChirps({ traces, singleChirpLevelsM, inputRms }, plan);
   }
 
   return { appendSamples, getEstimate };

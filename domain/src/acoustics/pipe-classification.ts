@@ -12,7 +12,9 @@ import { removeRepeats } from './repeats.ts';
 
 /** Wall loss as a multiple of a smooth pipe's, for used casing and for rusty steel or rock. */
 const TYPICAL_WALL_LOSS_FACTOR = 1.5;
-const ROUGH_WALL_LOSS_FACTOR = 3;
+const ROUGH_WALL_LOSS_FACTOR = 4;
+/** Loss grows with sqrt(Hz): the low band loses about 3 Np for each Np that the full band loses more. */
+const LOSS_PER_TILT = 3;
 /** Full-band over low-band amplitude. An even reflector has at most 1, a thin fitting about 1.5. */
 const MAX_EVEN_TILT = 1.05;
 /** The mouth sends most of a low tone down again, so water's repeat keeps at least this share. */
@@ -20,14 +22,19 @@ const MIN_WATER_REPEAT_RATIO = 0.5;
 /** A repeat lies at twice the depth within about one pulse width. */
 const REPEAT_TOLERANCE_M = 0.25;
 /** A pipe returns at least this share of the direct sound from a full reflector, before wall loss. */
-const MIN_WATER_STRENGTH = 0.015;
+const MIN_WATER_STRENGTH = 0.02;
 /** Water reflects more than any fitting, less what the fittings above it hold back. */
 const MIN_DOMINANCE_RATIO = 0.7;
-/** Another echo that could be water is an alternative from this share of the best one's strength. */
-const MIN_ALTERNATIVE_RATIO = 0.7;
 
 function computeSmoothLossNp(echo: DetectedEcho, plan: MeasurementPlan): number {
   return computeWallLossNp(plan.pipe, getCenterHz(plan.lowBand), echo.depthM);
+}
+
+/** The wall's roughness is unknown, so the loss is read from the high frequencies the echo lacks. */
+function estimateLossNp(echo: DetectedEcho, plan: MeasurementPlan): number {
+  const smoothLossNp = computeSmoothLossNp(echo, plan);
+  const tiltNp = Math.max(0, Math.log(echo.lowBandAmplitude / echo.amplitude));
+  return Math.min(smoothLossNp + LOSS_PER_TILT * tiltNp, ROUGH_WALL_LOSS_FACTOR * smoothLossNp);
 }
 
 /**
@@ -35,8 +42,7 @@ function computeSmoothLossNp(echo: DetectedEcho, plan: MeasurementPlan): number 
  * because water reflects both, whereas a thin fitting passes low frequencies.
  */
 function computeStrength(echo: DetectedEcho, plan: MeasurementPlan): number {
-  const lossNp = ROUGH_WALL_LOSS_FACTOR * computeSmoothLossNp(echo, plan);
-  return Math.min(echo.amplitude, echo.lowBandAmplitude) * Math.exp(lossNp);
+  return Math.min(echo.amplitude, echo.lowBandAmplitude) * Math.exp(estimateLossNp(echo, plan));
 }
 
 function hasStrongRepeat(
@@ -73,17 +79,16 @@ export function classifyPipeEchoes(trace: Trace, plan: MeasurementPlan): Classif
     .map((echo) => ({ ...echo, strength: computeStrength(echo, plan) }))
     .sort((first, second) => second.strength - first.strength);
   const maxStrength = Math.max(reflectors[0]?.strength ?? 0, computeNearEchoAmplitude(trace));
-  const [water = null, runnerUp = null] = reflectors.filter(
+  const [water = null, alternative = null] = reflectors.filter(
     (echo) => echo.strength >= MIN_DOMINANCE_RATIO * maxStrength && canBeWater(echo, echoes, plan),
   );
-  const alternative =
-    water && runnerUp && runnerUp.strength >= MIN_ALTERNATIVE_RATIO * water.strength
-      ? runnerUp
-      : null;
   return {
     water,
     alternative,
     fittings: reflectors.filter((echo) => echo !== water && echo !== alternative),
-    repeats: echoes.filter((echo) => !firstReturns.includes(echo)),
+    // The repeat prediction is an upper bound, so above the water it also covers weak fittings.
+    repeats: echoes.filter(
+      (echo) => water && echo.depthM > water.depthM && !firstReturns.includes(echo),
+    ),
   };
 }

@@ -3,6 +3,7 @@ import type { DetectedEcho } from './echo-detection.ts';
 import { interpolateAmplitude } from './envelope.ts';
 import { computeWallLossNp } from './physics.ts';
 import { getCenterHz, type MeasurementPlan } from './plan.ts';
+import { PULSE_RADIUS } from './pulse-compression.ts';
 
 /** Half the loss of a smooth pipe keeps the prediction an upper bound if the diameter is wrong. */
 const MIN_WALL_LOSS_FACTOR = 0.5;
@@ -39,7 +40,10 @@ function listRoundTrips(reflectors: DetectedEcho[], lossNpPerM: number): RoundTr
 function predictRepeatAmplitude(depthM: number, roundTrips: RoundTrip[], trace: Trace): number {
   let amplitude = 0;
   for (const { lengthM, gain } of roundTrips) {
-    const sourceAmplitude = interpolateAmplitude(trace.full, (depthM - lengthM) / trace.depthStepM);
+    const sourcePosition = (depthM - lengthM) / trace.depthStepM;
+    // The direct sound reaches the microphone without entering the well, so it has no repeat.
+    if (sourcePosition < PULSE_RADIUS) continue;
+    const sourceAmplitude = interpolateAmplitude(trace.full, sourcePosition);
     amplitude += gain * Math.max(0, sourceAmplitude - trace.noiseFloor);
   }
   return amplitude;

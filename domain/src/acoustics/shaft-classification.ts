@@ -12,11 +12,13 @@ import { PULSE_RADIUS } from './pulse-compression.ts';
 /** A quiet stretch of this length separates two clusters; the dips within one are shorter. */
 const CLUSTER_GAP_M = 0.4;
 /** A cluster starts where it reaches this share of its peak; side lobes stay far below it. */
-const CLUSTER_ONSET_RATIO = 0.12;
-/** The air above the water returns nothing, whereas a room reverberates before its peaks too. */
+const CLUSTER_ONSET_RATIO = 0.08;
+/** A shaft's cluster exceeds the sound before it and long after it by this factor. */
 const MIN_CLUSTER_CONTRAST = 7;
-/** Side lobes and noise are weaker than water in open air by more than this factor. */
+/** A microphone next to the speaker makes every echo this much weaker relative to the direct sound. */
 const MIN_OPEN_AIR_RATIO = 0.05;
+/** Sound escapes at the mouth, so a shaft is quiet after this many round trips. A room is not. */
+const MAX_ROUND_TRIP_COUNT = 6;
 /** A shallower cluster of this relative strength could be the water rather than a ledge. */
 const MIN_ALTERNATIVE_RATIO = 0.5;
 
@@ -49,7 +51,10 @@ function findOnsetIndex(peak: DetectedEcho, trace: Trace): number {
 function findLeadingPulse(peak: DetectedEcho, trace: Trace): DetectedEcho | null {
   const onsetIndex = findOnsetIndex(peak, trace);
   const floorAbove = computeFloor(trace.full.subarray(0, onsetIndex));
-  if (peak.amplitude < MIN_CLUSTER_CONTRAST * floorAbove) return null;
+  const lateAmplitude =
+    computeMaximum(trace.full.subarray(MAX_ROUND_TRIP_COUNT * onsetIndex)) -
+    getNoiseThreshold(trace);
+  if (peak.amplitude < MIN_CLUSTER_CONTRAST * Math.max(floorAbove, lateAmplitude)) return null;
 
   const leadingEdge = trace.full.subarray(onsetIndex, onsetIndex + PULSE_RADIUS);
   const amplitude = computeMaximum(leadingEdge);

@@ -1,5 +1,5 @@
 import { alignEnvelopes, findDirectSound, type Trace } from './alignment.ts';
-import { createDecimator } from './decimation.ts';
+import { computeInputRms, createDecimator } from './decimation.ts';
 import { CHIRP_COUNT, type MeasurementPlan } from './plan.ts';
 import { createPulseCompressor } from './pulse-compression.ts';
 
@@ -12,6 +12,8 @@ export type TraceExtractor = {
   appendSamples: (samples: Float32Array) => void;
   /** One entry per processed chirp; null marks a chirp whose direct sound is missing. */
   getTraces: () => (Trace | null)[];
+  /** Returns the in-band level of the loudest processed chirp, as a fraction of full scale. */
+  getInputRms: () => number;
 };
 
 /** Runs decimation, pulse compression and alignment on each chirp once its echo window is recorded. */
@@ -24,6 +26,7 @@ export function createTraceExtractor(plan: MeasurementPlan): TraceExtractor {
   const depthStepM = plan.pipe.soundSpeedMPerS / (2 * rateHz);
   const marginLength = Math.floor(MAX_LATENCY_CHANGE_S * rateHz);
   const traces: (Trace | null)[] = [];
+  let inputRms = 0;
 
   // The search for the direct sound, in decimated samples from the chirp's start time.
   let searchOffset = 0;
@@ -44,6 +47,7 @@ export function createTraceExtractor(plan: MeasurementPlan): TraceExtractor {
   function appendSamples(samples: Float32Array): void {
     decimator.appendSamples(samples);
     for (let segment = getNextSegment(); segment; segment = getNextSegment()) {
+      inputRms = Math.max(inputRms, computeInputRms(segment));
       const envelopes = compressor.compressSegment(segment);
       const directPosition = findDirectSound(envelopes.full.subarray(0, searchLength));
       if (directPosition === null) {
@@ -56,5 +60,5 @@ export function createTraceExtractor(plan: MeasurementPlan): TraceExtractor {
     }
   }
 
-  return { appendSamples, getTraces: () => traces };
+  return { appendSamples, getTraces: () => traces, getInputRms: () => inputRms };
 }

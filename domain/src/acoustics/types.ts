@@ -46,6 +46,7 @@ export type SuccessfulEstimate = LevelReading &
 export type FailedEstimate = EchoPlotData & {
   status: 'failed';
   reason: FailureReason;
+  /** The level that each processed chirp gives on its own; null marks a chirp without one. */
   chirpLevelsM: (number | null)[];
 };
 
@@ -59,6 +60,6 @@ export type EstimatorProgress = {
 
 export type LevelEstimator = {
   appendSamples: (samples: Float32Array) => EstimatorProgress;
-  /** Provisional until the last chirp is processed. */
+  /** Provisional until the last chirp is processed, and always failed before the third. */
   getEstimate: () => LevelEstimate;
 };
