@@ -12,7 +12,6 @@ import { downloadFile } from './download-file.ts';
 function getBrowserLocale(): DeviceLocale {
   const languageTag = navigator.language;
   return {
-    languageTag,
     regionCode: new Intl.Locale(languageTag).region ?? null,
     decimalSeparator: (0.5).toLocaleString(languageTag).includes(',') ? ',' : '.',
   };

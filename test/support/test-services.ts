@@ -8,7 +8,6 @@ import type { DeviceLocale, Services, SharedFile } from '../../mobile/src/platfo
 import { TestDateTimePicker } from './test-date-time-picker.tsx';
 
 const DEFAULT_LOCALE: DeviceLocale = {
-  languageTag: 'en-GB',
   regionCode: 'GB',
   decimalSeparator: '.',
 };

@@ -1,6 +1,6 @@
 import type { FlowUnit, Settings, UnitSystem } from '../records/index.ts';
 
-export const METRES_PER_FOOT = 0.3048;
+const METRES_PER_FOOT = 0.3048;
 const MILLIMETRES_PER_INCH = 25.4;
 const LITRES_PER_US_GALLON = 3.785411784;
 

@@ -2,6 +2,6 @@ import { getLocales } from 'expo-localization';
 import type { DeviceLocale } from './services.ts';
 
 export function getDeviceLocale(): DeviceLocale {
-  const [{ languageTag, regionCode, decimalSeparator }] = getLocales();
-  return { languageTag, regionCode, decimalSeparator: decimalSeparator === ',' ? ',' : '.' };
+  const [{ regionCode, decimalSeparator }] = getLocales();
+  return { regionCode, decimalSeparator: decimalSeparator === ',' ? ',' : '.' };
 }

@@ -50,7 +50,6 @@ export type NetworkService = {
 export type SharedFile = { name: string; mimeType: string; content: Uint8Array | string };
 
 export type DeviceLocale = {
-  languageTag: string;
   regionCode: string | null;
   decimalSeparator: '.' | ',';
 };

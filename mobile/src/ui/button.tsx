@@ -46,6 +46,7 @@ export function Button({
         styles.button,
         {
           flexGrow: grow ? 1 : 0,
+          paddingHorizontal: background && !grow ? SPACING.lg : SPACING.xs,
           minHeight: isPrimary ? MAIN_ACTION_HEIGHT : MIN_TOUCH_TARGET_SIZE,
           backgroundColor: background && colors[background],
         },
@@ -76,8 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     maxWidth: '100%',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    gap: 6,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.button,
   },

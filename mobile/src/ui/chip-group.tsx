@@ -5,11 +5,15 @@ import { Text } from './text.tsx';
 import { MIN_TOUCH_TARGET_SIZE, RADII, SPACING } from './theme/metrics.ts';
 import { useColors } from './theme/use-colors.ts';
 import { Touchable } from './touchable.tsx';
+import { useIsNarrowWindow } from './use-is-narrow-window.ts';
 
 export function ChipGroup<Value>({ label, options, value, onChange }: SelectionProps<Value>) {
   const colors = useColors();
+  const isNarrow = useIsNarrowWindow();
+  const columnGap = isNarrow ? SPACING.xs : SPACING.sm;
+  const paddingHorizontal = isNarrow ? SPACING.sm : SPACING.md;
   return (
-    <Row wrap role="radiogroup" aria-label={label} style={styles.group}>
+    <Row wrap role="radiogroup" aria-label={label} style={{ flexShrink: 1, columnGap }}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const backgroundColor = isSelected ? colors.text : colors.surfaceVariant;
@@ -22,7 +26,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: SelectionP
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <Column align="center" style={[styles.chip, { backgroundColor }]}>
+            <Column align="center" style={[styles.chip, { backgroundColor, paddingHorizontal }]}>
               <Text variant="captionStrong" color={isSelected ? 'background' : 'textMuted'}>
                 {option.label}
               </Text>
@@ -35,12 +39,11 @@ export function ChipGroup<Value>({ label, options, value, onChange }: SelectionP
 }
 
 const styles = StyleSheet.create({
-  group: { flexShrink: 1, columnGap: SPACING.sm },
   target: {
     minWidth: MIN_TOUCH_TARGET_SIZE,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_TARGET_SIZE,
     justifyContent: 'center',
   },
-  chip: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.pill },
+  chip: { paddingVertical: SPACING.sm, borderRadius: RADII.pill },
 });

@@ -4,6 +4,7 @@ import { Text } from './text.tsx';
 import { MIN_TOUCH_TARGET_SIZE, RADII, SPACING } from './theme/metrics.ts';
 import { useColors } from './theme/use-colors.ts';
 import { Touchable } from './touchable.tsx';
+import { useIsNarrowWindow } from './use-is-narrow-window.ts';
 
 export type Option<Value> = { value: Value; label: string };
 
@@ -24,6 +25,7 @@ export function SegmentedControl<Value>({
   role = 'radio',
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
+  const textVariant = useIsNarrowWindow() ? 'captionStrong' : 'label';
   return (
     <Row
       wrap
@@ -46,7 +48,7 @@ export function SegmentedControl<Value>({
             style={styles.target}
           >
             <Column justify="center" style={[styles.segment, isSelected && selectedStyle]}>
-              <Text variant="label" color={isSelected ? 'text' : 'textMuted'} align="center">
+              <Text variant={textVariant} color={isSelected ? 'text' : 'textMuted'} align="center">
                 {option.label}
               </Text>
             </Column>

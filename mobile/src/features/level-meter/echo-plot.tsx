@@ -1,11 +1,10 @@
 import type { Echo, EchoTrace } from '@well/domain/acoustics';
-import { clampToRange } from '@well/domain/records';
 import { scaleLinear } from 'd3-scale';
 import { Line, Polygon, Polyline } from 'react-native-svg';
 import { Plot, PlotLabel } from '../../ui/plot.tsx';
 import { useColors } from '../../ui/theme/use-colors.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
-import { ECHO_LABEL_SIZE, removeOverlappingLabels, type EchoLabel } from './echo-labels.ts';
+import { ECHO_LABEL_SIZE, arrangeLabels, type EchoLabel } from './echo-labels.ts';
 
 const HEIGHT = 164;
 const PEAK_Y = 30;
@@ -59,14 +58,10 @@ export function EchoPlot({ trace, echoes }: { trace: EchoTrace; echoes: PlottedE
         const points = trace.amplitudes
           .map((amplitude, index) => `${getX(index * trace.depthStepM)},${getY(amplitude)}`)
           .join(' ');
-        const labelRange = {
-          min: ECHO_LABEL_SIZE.width / 2,
-          max: width - ECHO_LABEL_SIZE.width / 2,
-        };
         const labels = namedEchoes.map(({ kind, name, depthM, amplitude }) => ({
           kind,
           text: name,
-          x: clampToRange(getX(depthM), labelRange),
+          x: getX(depthM),
           y: getY(amplitude) - 17,
         }));
         return (
@@ -94,7 +89,7 @@ export function EchoPlot({ trace, echoes }: { trace: EchoTrace; echoes: PlottedE
                   text={formatter.formatShortQuantity(depthM, 'length')}
                 />
               ))}
-            {removeOverlappingLabels(labels).map((label) => (
+            {arrangeLabels(labels, width).map((label) => (
               <EchoLabelView key={`${label.x},${label.y}`} label={label} />
             ))}
           </>

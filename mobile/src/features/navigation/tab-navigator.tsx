@@ -40,6 +40,7 @@ export function TabNavigator() {
           name={name}
           options={{
             title,
+            tabBarAccessibilityLabel: title,
             tabBarIcon: ({ focused }) => (
               <Icon icon={icon} size={24} color={focused ? 'primary' : 'textMuted'} />
             ),

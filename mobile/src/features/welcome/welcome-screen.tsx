@@ -33,7 +33,7 @@ export function WelcomeScreen() {
       footer={
         <>
           <Text variant="caption" color="textMuted" align="center">
-            By continuing you accept that results are for information only.
+            By continuing you accept the notice above.
           </Text>
           <SaveFooter
             label="Use without account"

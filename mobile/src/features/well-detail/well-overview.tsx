@@ -2,20 +2,20 @@ import { computeWaterAbovePump } from '@well/domain/geometry';
 import { findLatestMeasurement, type Measurement, type Well } from '@well/domain/records';
 import { getCrossSection } from '@well/domain/cross-section';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useServices } from '../../platform/services-context.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Figure } from '../../ui/figure.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { formatMeasurementValue, listQualifiers } from '../measurements/measurement-text.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { QuantityFigure } from '../preferences/quantity-figure.tsx';
 import { CrossSectionCard } from '../wells/cross-section-card.tsx';
 import type { WellLog } from '../wells/well-loader.tsx';
 
-/** Below this window width, a six-character level in the largest size does not fit. */
-const MIN_WIDTH_FOR_LARGE_FIGURE = 370;
+/** A longer value, such as 120.50, takes the next smaller size to keep its unit on the line. */
+const MAX_FULL_SIZE_VALUE_LENGTH = 5;
 
 function Statistic({
   label,
@@ -51,15 +51,15 @@ function MeasuredStatistic({
   isMain?: boolean;
 }) {
   const formatter = useFormatter();
-  const { width } = useWindowDimensions();
+  const figure = formatMeasurementValue(measurement, formatter);
+  const variants = useIsNarrowWindow()
+    ? (['title', 'heading'] as const)
+    : (['figure', 'title'] as const);
   const dateText = formatter.formatRecentDate(measurement.takenAt, useServices().getCurrentTime());
-  const mainVariant = width < MIN_WIDTH_FOR_LARGE_FIGURE ? 'title' : 'figure';
+  const mainVariant = variants[figure.value.length > MAX_FULL_SIZE_VALUE_LENGTH ? 1 : 0];
   return (
     <Statistic label={label} detail={[dateText, ...listQualifiers(measurement)].join(' · ')}>
-      <Figure
-        variant={isMain ? mainVariant : 'heading'}
-        {...formatMeasurementValue(measurement, formatter)}
-      />
+      <Figure variant={isMain ? mainVariant : 'heading'} {...figure} />
     </Statistic>
   );
 }
@@ -75,13 +75,13 @@ function WaterAbovePump({ well, levelM }: { well: Well; levelM: number }) {
       </Row>
     );
   }
-  const suffix =
+  const volumeText =
     water.volumeL === undefined
       ? undefined
-      : `· ${formatter.formatQuantity(water.volumeL, 'volume', 0)}`;
+      : `About ${formatter.formatQuantity(water.volumeL, 'volume', 0)}`;
   return (
-    <Statistic label="Water above pump">
-      <QuantityFigure value={water.heightM} quantity="length" suffix={suffix} />
+    <Statistic label="Water above pump" detail={volumeText}>
+      <QuantityFigure value={water.heightM} quantity="length" />
     </Statistic>
   );
 }
