@@ -30,6 +30,21 @@ export const SCENARIOS = {
     drawdown: { finalM: 6, timeConstantS: 240 },
     noiseRms: 0.05,
   },
+  ambiguousEchoes: {
+    ...DEFAULTS,
+    label: 'Two plausible echoes, 12 m and 20 m',
+    fittings: [{ depthM: 11.8, lengthM: 0.3, blockedAreaFraction: 0.6 }],
+  },
+  lowConfidence: {
+    ...DEFAULTS,
+    label: 'Falling fast, low confidence',
+    drawdown: { finalM: 15, timeConstantS: 100 },
+  },
+  unsteadyLevel: {
+    ...DEFAULTS,
+    label: 'Falling too fast to measure',
+    drawdown: { finalM: 15, timeConstantS: 30 },
+  },
   noWaterEcho: { ...DEFAULTS, label: 'No water echo', levelM: null },
   tooNoisy: { ...DEFAULTS, label: 'Too noisy', noiseRms: 2 },
   mutedSpeaker: { ...DEFAULTS, label: 'Muted speaker', speakerGain: 0, noiseRms: 0.002 },

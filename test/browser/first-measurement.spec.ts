@@ -1,0 +1,23 @@
+import { openApp } from './support/dev-app.ts';
+import { expect, test } from './support/fixtures.ts';
+import { fillFields, pressButton } from './support/page-actions.ts';
+
+test('a guest adds a well, measures by sound and finds the level after a restart', async ({
+  page,
+}) => {
+  await openApp(page, { isDisclaimerAccepted: false });
+
+  await pressButton(page, 'Use without account');
+  await pressButton(page, 'Add well');
+  await fillFields(page, { Name: 'Garden well', 'Total depth': '40' });
+  await pressButton(page, 'Save well');
+  await pressButton(page, 'Measure level');
+  await pressButton(page, 'Measure');
+  await pressButton(page, 'Save level');
+  await page.waitForURL(/wells\/[^/]+$/);
+  await page.reload();
+
+  await expect(
+    page.getByRole('button', { name: /^Static level, (19\.9|20\.0)\d m.*by sound/ }),
+  ).toBeVisible();
+});

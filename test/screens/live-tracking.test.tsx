@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+import { renderWell } from '../support/render-well.ts';
+import { pressButton } from '../support/screen-actions.ts';
+
+const AUDIO_SPEED_FACTOR = 10;
+
+async function startTracking(scenarioName) {
+  const startTimeMs = Date.now();
+  const app = await renderWell({
+    path: '/level-meter',
+    controls: { scenarioName },
+    audio: { sampleRateHz: 16_000 },
+    services: {
+      getCurrentTime: () => new Date(startTimeMs + (Date.now() - startTimeMs) * AUDIO_SPEED_FACTOR),
+    },
+  });
+  await pressButton('Track live');
+  return app;
+}
+
+it.each([
+  ['fallingLevel', /^Falling \d\.\d\d m\/min$/],
+  ['clearEcho', 'Steady'],
+])('shows the rate of the scenario %s', async (scenarioName, expectedText) => {
+  await startTracking(scenarioName);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('saves one reading on request and keeps tracking', async () => {
+  const app = await startTracking('clearEcho');
+  await screen.findByText('Steady');
+
+  await pressButton('Save level');
+  await screen.findByText('Static level saved');
+
+  expect(await app.getStoredMeasurements()).toHaveLength(1);
+  expect(app.isMicrophoneOpen()).toBe(true);
+});
+
+it('keeps the screen awake only while it runs', async () => {
+  const app = await startTracking('clearEcho');
+  await screen.findByText(/High confidence/);
+  expect(app.sideEffects.activeWakeLockCount).toBe(1);
+
+  await pressButton('Pause');
+
+  expect(app.sideEffects.activeWakeLockCount).toBe(0);
+});
+
+it('continues after a failed reading', async () => {
+  const app = await startTracking('mutedSpeaker');
+  await screen.findByText('No sound heard');
+
+  await app.controls.setState({ scenarioName: 'clearEcho' });
+
+  expect(await screen.findByText(/High confidence/)).toBeOnTheScreen();
+});
+
+it('keeps the series and offers to resume after a call', async () => {
+  const app = await startTracking('clearEcho');
+  await screen.findByText('Steady');
+
+  await app.controls.interruptAudio();
+
+  expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Depth to water went from/)).toBeOnTheScreen();
+});
