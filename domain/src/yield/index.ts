@@ -1,1 +1,3 @@
+export * from './cleaning-effect.ts';
 export * from './flow.ts';
+export * from './specific-yield.ts';

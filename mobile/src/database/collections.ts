@@ -1,4 +1,4 @@
-import type { Measurement, RecordMetadata, Well } from '@well/domain/records';
+import type { Measurement, Photo, RecordMetadata, ServiceEvent, Well } from '@well/domain/records';
 import type { MigrationStrategies, RxCollection, RxDatabase } from 'rxdb';
 import { createDocumentStore, type DocumentStore } from './document-store.ts';
 import { migrateCollection } from './migration.ts';
@@ -36,13 +36,14 @@ export async function openStore<Document>(
 }
 
 export async function openStores(rxDatabase: RxDatabase) {
+  function openRecordStore<StoredRecord extends RecordMetadata>(name: string) {
+    return openStore<RecordDocument<StoredRecord>>(rxDatabase, name, RECORD_SCHEMA);
+  }
   return {
-    wells: await openStore<RecordDocument<Well>>(rxDatabase, 'wells', RECORD_SCHEMA),
-    measurements: await openStore<RecordDocument<Measurement>>(
-      rxDatabase,
-      'measurements',
-      RECORD_SCHEMA,
-    ),
+    wells: await openRecordStore<Well>('wells'),
+    measurements: await openRecordStore<Measurement>('measurements'),
+    serviceEvents: await openRecordStore<ServiceEvent>('serviceEvents'),
+    photos: await openRecordStore<Photo>('photos'),
     // When WellSummary changes shape, add a strategy that returns null: it drops the cached values.
     summaries: await openStore(rxDatabase, 'summaries', SUMMARY_SCHEMA),
     settings: await openStore(rxDatabase, 'settings', SETTINGS_SCHEMA),

@@ -3,7 +3,7 @@ import { connect, exhaustMap, merge, ReplaySubject, takeUntil } from 'rxjs';
 import type { Services } from '../platform/services.ts';
 import { openStores, type Stores } from './collections.ts';
 import { purgeExpiredRecords } from './purge.ts';
-import { MEASUREMENT_TYPE } from './record-types.ts';
+import { MEASUREMENT_TYPE, PHOTO_TYPE, SERVICE_EVENT_TYPE } from './record-types.ts';
 import { createWellRecordRepository, createWellRepository } from './repositories.ts';
 import { createSettingsRepository } from './settings-repository.ts';
 import { createSummaryCache } from './summary-cache.ts';
@@ -40,6 +40,8 @@ function createDatabase(
   return {
     wells: createWellRepository(context),
     measurements: createWellRecordRepository(stores.measurements, MEASUREMENT_TYPE, context),
+    serviceEvents: createWellRecordRepository(stores.serviceEvents, SERVICE_EVENT_TYPE, context),
+    photos: createWellRecordRepository(stores.photos, PHOTO_TYPE, context),
     settings: createSettingsRepository(stores.settings, writeQueue),
     observeWellList: () =>
       observeCachedWellList(stores, summaryCache).pipe(

@@ -36,6 +36,8 @@ export async function purgeExpiredRecords(stores: Stores, currentTime: Date): Pr
 
   await stores.summaries.purgeDocuments(await stores.summaries.findByIds(expiredWellIds));
   await purgeWellRecords(stores.measurements, expiredWellIds, cutoffTimeMs);
+  await purgeWellRecords(stores.serviceEvents, expiredWellIds, cutoffTimeMs);
+  await purgeWellRecords(stores.photos, expiredWellIds, cutoffTimeMs);
   // Wells are last, so an interrupted purge leaves no orphan and the next one completes it.
   await stores.wells.purgeDocuments(expiredWells);
 }

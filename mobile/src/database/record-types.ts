@@ -1,8 +1,12 @@
 import {
   measurementSchema,
+  photoSchema,
+  serviceEventSchema,
   wellSchema,
   type Measurement,
+  type Photo,
   type RecordMetadata,
+  type ServiceEvent,
   type Well,
 } from '@well/domain/records';
 import type { Validator } from './validation.ts';
@@ -25,6 +29,18 @@ export const WELL_TYPE: RecordType<Well> = {
 
 export const MEASUREMENT_TYPE: WellRecordType<Measurement> = {
   validator: measurementSchema,
+  getWellId: ({ wellId }) => wellId,
+  getTimestamp: ({ takenAt }) => takenAt,
+};
+
+export const SERVICE_EVENT_TYPE: WellRecordType<ServiceEvent> = {
+  validator: serviceEventSchema,
+  getWellId: ({ wellId }) => wellId,
+  getTimestamp: ({ occurredAt }) => occurredAt,
+};
+
+export const PHOTO_TYPE: WellRecordType<Photo> = {
+  validator: photoSchema,
   getWellId: ({ wellId }) => wellId,
   getTimestamp: ({ takenAt }) => takenAt,
 };

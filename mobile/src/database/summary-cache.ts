@@ -1,4 +1,4 @@
-import { formatLocalTimestamp, getLocalDate } from '@well/domain/records';
+import { formatLocalTimestamp, getLocalDate, type Well } from '@well/domain/records';
 import { computeWellSummary, type WellSummary } from '@well/domain/summary';
 import type { Services } from '../platform/services.ts';
 import type { Stores } from './collections.ts';
@@ -6,7 +6,7 @@ import { findRecordsByWell } from './record-queries.ts';
 
 export type SummaryCache = {
   /** Reads the well's records and bypasses the cache. */
-  computeSummary: (wellId: string) => Promise<WellSummary>;
+  computeSummary: (well: Well) => Promise<WellSummary>;
   /** Returns the wells whose summary is missing, invalidated or from another local date. */
   findStaleWellIds: () => Promise<string[]>;
   /** Must run in a task of the write queue. */
@@ -23,8 +23,13 @@ export function createSummaryCache(
     return getLocalDate(formatLocalTimestamp(getCurrentTime()));
   }
 
-  async function computeSummary(wellId: string): Promise<WellSummary> {
-    return computeWellSummary(await findRecordsByWell(stores.measurements, wellId));
+  async function computeSummary(well: Well): Promise<WellSummary> {
+    return computeWellSummary({
+      well,
+      measurements: await findRecordsByWell(stores.measurements, well.id),
+      serviceEvents: await findRecordsByWell(stores.serviceEvents, well.id),
+      evaluatedAt: getCurrentTime().toISOString(),
+    });
   }
 
   async function findStaleWellIds(): Promise<string[]> {
@@ -46,8 +51,8 @@ export function createSummaryCache(
     const documents = await stores.summaries.findByIds(wellIds);
     const previousByWellId = new Map(documents.map((document) => [document.wellId, document]));
     const writes = [];
-    for (const wellId of wellIds) {
-      const document = { wellId, evaluationDate, summary: await computeSummary(wellId) };
+    for (const { wellId, record } of await stores.wells.findByIds(wellIds)) {
+      const document = { wellId, evaluationDate, summary: await computeSummary(record) };
       writes.push({ previous: previousByWellId.get(wellId), document });
     }
     await stores.summaries.writeDocuments(writes);

@@ -1,7 +1,9 @@
 import type {
   Measurement,
+  Photo,
   RecordContent,
   RecordMetadata,
+  ServiceEvent,
   Settings,
   Well,
 } from '@well/domain/records';
@@ -35,6 +37,8 @@ export type WellListItem = { well: Well; summary: WellSummary };
 export type Database = {
   wells: Repository<Well>;
   measurements: WellRecordRepository<Measurement>;
+  serviceEvents: WellRecordRepository<ServiceEvent>;
+  photos: WellRecordRepository<Photo>;
   settings: {
     observe: () => Observable<Settings>;
     update: (changes: Settings) => Promise<void>;

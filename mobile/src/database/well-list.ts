@@ -31,7 +31,7 @@ export function observeCachedWellList(
     return Promise.all(
       wells.map(async ({ id, record }) => ({
         well: record,
-        summary: summariesByWellId.get(id) ?? (await computeSummary(id)),
+        summary: summariesByWellId.get(id) ?? (await computeSummary(record)),
       })),
     );
   }

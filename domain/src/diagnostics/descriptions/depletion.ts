@@ -1,0 +1,73 @@
+import type { Formatter } from '../../units/index.ts';
+import type { DepletionResult, LevelDecline } from '../rules/depletion.ts';
+import { createExcessGauge, type RuleDescription } from './description.ts';
+
+const REFERENCES = {
+  passport: { label: 'Passport level', phrase: 'in the passport' },
+  first_readings: { label: 'Baseline level', phrase: 'in your first readings' },
+  season: { label: 'Usual for the season', phrase: 'in the same season of earlier years' },
+};
+
+const ACTIONS = {
+  ok: 'Keep measuring the static level every month.',
+  watch: 'Measure the static level every month, and spread out heavy water use.',
+  warning: 'Use less water, and ask a well contractor whether the pump should hang deeper.',
+  insufficient_data: undefined,
+};
+
+function explainDecline(
+  { state, reason }: DepletionResult,
+  { reference }: LevelDecline,
+  declineText: string,
+): string {
+  if (state === 'ok') return 'The level shows no lasting fall.';
+  const comparison = `${declineText} lower than ${REFERENCES[reference].phrase}`;
+  if (reason === 'long_term')
+    return `Over your recent readings, the water has typically stood ${comparison}.`;
+  if (reason === 'sudden_drop') return `The water has dropped lately. It is ${comparison}.`;
+  if (reason === 'unconfirmed')
+    return `One reading is ${comparison}. Measure again on another day to confirm it.`;
+  return `The water is ${comparison}. The cause may be seasonal: a longer log will tell.`;
+}
+
+export function describeDepletion(result: DepletionResult, formatter: Formatter): RuleDescription {
+  if (result.reason === 'dry') {
+    return {
+      explanation: 'The well was dry at the latest reading.',
+      action: 'Switch the pump off so that it does not run dry, and call a well contractor.',
+    };
+  }
+  const decline = result.inputs?.decline;
+  if (!decline)
+    return { explanation: 'This check needs a static level from three different days.' };
+
+  function formatLength(lengthM: number): string {
+    return formatter.formatShortQuantity(lengthM, 'length');
+  }
+  const { watchDeclineM, warningDeclineM } = decline;
+  const declineM = Math.max(0, decline.declineM);
+  const declineName = result.reason === 'long_term' ? 'Typical fall of recent readings' : 'Fall';
+  const description: RuleDescription = {
+    explanation: explainDecline(result, decline, formatLength(declineM)),
+    action: ACTIONS[result.state],
+    values: [
+      {
+        label: REFERENCES[decline.reference].label,
+        value: decline.referenceLevelM,
+        quantity: 'length',
+      },
+      { label: 'Static level', value: decline.levelM, quantity: 'length' },
+    ],
+  };
+  if (result.reason === 'sudden_drop') {
+    return {
+      ...description,
+      thresholdText: `Watch when two readings in a row are over ${formatLength(warningDeclineM)} lower, warning while the level keeps falling`,
+    };
+  }
+  return {
+    ...description,
+    gauge: createExcessGauge(declineM, formatLength(declineM), watchDeclineM, warningDeclineM),
+    thresholdText: `${declineName}: watch over ${formatLength(watchDeclineM)}, warning over ${formatLength(warningDeclineM)}`,
+  };
+}
