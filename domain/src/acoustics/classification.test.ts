@@ -77,6 +77,18 @@ describe('classification in a pipe', () => {
     });
   });
 
+  it('has low confidence in an echo whose repeat shows a partial reflector', () => {
+    const estimate = measureArrivals(
+      [
+        [12, 0.1],
+        [24, -0.01],
+      ],
+      150,
+    );
+
+    expect(estimate).toMatchObject({ levelM: matchLevel(12), confidence: 'low', candidates: [] });
+  });
+
   it('rejects the repeats of water nearer than 1 m', () => {
     const estimate = measureArrivals(
       [

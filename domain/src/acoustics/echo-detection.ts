@@ -31,6 +31,8 @@ export type Classification = {
   water: DetectedEcho | null;
   /** A second echo that could be the water. */
   alternative: DetectedEcho | null;
+  /** True when the water echo could also be a change of diameter with no echo behind it. */
+  isUncertain?: boolean;
   fittings: DetectedEcho[];
   repeats: DetectedEcho[];
 };

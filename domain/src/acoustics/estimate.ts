@@ -73,7 +73,7 @@ export function estimateFromChirps(
     const reason = diagnoseFailure(stackedTrace, singleChirpLevelsM, inputRms);
     return { ...failure, reason, ...plotData };
   }
-  if (!alternativeReading) return { status: 'ok', ...reading, candidates: [], ...plotData };
-  const candidates = [reading, alternativeReading].map(capConfidence);
-  return { status: 'ok', ...reading, confidence: 'low', candidates, ...plotData };
+  const candidates = alternativeReading ? [reading, alternativeReading].map(capConfidence) : [];
+  const confidence = alternativeReading || classification.isUncertain ? 'low' : reading.confidence;
+  return { status: 'ok', ...reading, confidence, candidates, ...plotData };
 }
