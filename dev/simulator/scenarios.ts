@@ -33,7 +33,7 @@ export const SCENARIOS = {
   ambiguousEchoes: {
     ...DEFAULTS,
     label: 'Two plausible echoes, 12 m and 20 m',
-    fittings: [{ depthM: 11.8, lengthM: 0.3, blockedAreaFraction: 0.6 }],
+    fittings: [{ depthM: 12, lengthM: 0.2, blockedAreaFraction: 0.6 }],
   },
   lowConfidence: {
     ...DEFAULTS,

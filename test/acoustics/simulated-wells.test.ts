@@ -100,3 +100,7 @@ describe('a recording dominated by noise', () => {
     });
   });
 });
+
+it('offers no choice between two positions of a fast-moving level', () => {
+  expect(measureWell(SCENARIOS.lowConfidence)).toMatchObject({ confidence: 'low', candidates: [] });
+});

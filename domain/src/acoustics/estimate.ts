@@ -9,6 +9,9 @@ import { classifyShaftEchoes } from './shaft-classification.ts';
 import { stackTraces } from './stacking.ts';
 import type { LevelEstimate, LevelReading } from './types.ts';
 
+/** Closer readings are one moving surface, or the two ends of one fitting. */
+const MIN_CANDIDATE_DISTANCE_M = 0.75;
+
 /** Both arrays have one entry per processed chirp. */
 type ProcessedChirps = {
   traces: (Trace | null)[];
@@ -45,6 +48,11 @@ function capConfidence(reading: LevelReading): LevelReading {
   return reading.confidence === 'high' ? { ...reading, confidence: 'medium' } : reading;
 }
 
+function listCandidates(reading: LevelReading, alternative: LevelReading): LevelReading[] {
+  const isDistinct = Math.abs(reading.levelM - alternative.levelM) >= MIN_CANDIDATE_DISTANCE_M;
+  return isDistinct ? [reading, alternative].map(capConfidence) : [];
+}
+
 /** Combines the chirps processed so far. */
 export function estimateFromChirps(
   { traces, singleChirpLevelsM, inputRms }: ProcessedChirps,
@@ -73,7 +81,7 @@ export function estimateFromChirps(
     const reason = diagnoseFailure(stackedTrace, singleChirpLevelsM, inputRms);
     return { ...failure, reason, ...plotData };
   }
-  const candidates = alternativeReading ? [reading, alternativeReading].map(capConfidence) : [];
+  const candidates = alternativeReading ? listCandidates(reading, alternativeReading) : [];
   const confidence = alternativeReading || classification.isUncertain ? 'low' : reading.confidence;
   return { status: 'ok', ...reading, confidence, candidates, ...plotData };
 }
