@@ -5,7 +5,7 @@ import { Text } from './text.tsx';
 import { RADII, SPACING } from './theme/metrics.ts';
 import { useColors } from './theme/use-colors.ts';
 
-const MIN_FIELD_WIDTH = 132;
+const MIN_FIELD_WIDTH = 140;
 
 export type FieldProps = { label: string; hint?: string; error?: string };
 

@@ -26,6 +26,8 @@ export function Figure({ value, unit, variant = 'heading', color }: FigureProps)
         <Text
           variant={UNIT_VARIANTS[variant]}
           color={color ?? 'textMuted'}
+          // The unit inherits the value's limit, since its own would scale the inherited lineHeight.
+          maxFontSizeMultiplier={undefined}
           // Android applies a nested lineHeight to the whole line, which would clip the digits.
           style={{ letterSpacing: 0, lineHeight: undefined }}
         >
