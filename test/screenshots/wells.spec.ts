@@ -42,3 +42,21 @@ test('settings', async ({ page }) => {
   await waitForText(page, 'Units');
   await captureScreen(page, 'settings');
 });
+
+test('loading', async ({ page }) => {
+  await page.addInitScript('indexedDB.open = () => new EventTarget();');
+  await page.goto('/');
+  await page.getByLabel('Loading').waitFor();
+  await captureScreen(page, 'startup-loading');
+});
+
+test('load error', async ({ page }) => {
+  await page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new Error('indexedDB.open is disabled by the test');
+    };
+  });
+  await page.goto('/');
+  await waitForText(page, 'Could not open your records');
+  await captureScreen(page, 'startup-error');
+});
