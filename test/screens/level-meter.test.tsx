@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { estimateWaterLevel } from '@well/domain/acoustics';
 import { decodeRecording } from '@well/domain/recordings';
+import { buildWellContent } from '../support/factories.ts';
 import { renderApp } from '../support/render-app.tsx';
 import { renderWell } from '../support/render-well.ts';
 import { fillFields, pressButton, selectOption, toggleSwitch } from '../support/screen-actions.ts';
@@ -72,6 +73,34 @@ describe('result', () => {
     expect(await screen.findByText('Discard this level?')).toBeOnTheScreen();
   });
 
+  it('asks before "Enter by hand" discards an unsaved level', async () => {
+    await startMeasurement();
+    await screen.findByText(/High confidence/);
+
+    await pressButton('Enter by hand');
+
+    expect(await screen.findByText('Discard this level?')).toBeOnTheScreen();
+  });
+
+  it('passes the state of the water to the manual form', async () => {
+    await startMeasurement();
+    await toggleSwitch('Water is cloudy');
+    await toggleSwitch('The pump ran shortly before');
+
+    await pressButton('Enter by hand');
+    await pressButton('Discard');
+
+    expect(await screen.findByRole('radio', { name: 'Recovering' })).toBeChecked();
+    expect(screen.getByRole('switch', { name: 'Water is cloudy' })).toBeChecked();
+  });
+
+  it('lets the unit inherit the font scale limit of the level', async () => {
+    await startMeasurement();
+    await screen.findByText(/High confidence/);
+
+    expect(screen.getByText('m').props.maxFontSizeMultiplier).toBeUndefined();
+  });
+
   it('shares a recording that replays to the same level', async () => {
     const app = await startMeasurement();
 
@@ -101,6 +130,21 @@ describe('microphone', () => {
 
     expect(app.isMicrophoneOpen()).toBe(false);
     expect(await app.getStoredMeasurements()).toEqual([]);
+  });
+
+  it('stays closed when access is granted after the screen has closed', async () => {
+    const request = Promise.withResolvers();
+    const audio = {
+      permission: { getState: async () => 'undetermined', requestAccess: () => request.promise },
+      openSession: jest.fn(),
+    };
+    await renderWell({ path: '/level-meter', services: { audio } });
+    await pressButton('Track live');
+    await pressButton('Close');
+
+    await act(async () => request.resolve('granted'));
+
+    expect(audio.openSession).not.toHaveBeenCalled();
   });
 
   it('links to the settings after a refusal', async () => {
@@ -197,6 +241,33 @@ describe('tape check', () => {
     expect(screen.queryByRole('button', { name: 'Correct this well' })).toBeNull();
   });
 
+  it('saves a wrong echo with low confidence', async () => {
+    const app = await compareWithTape('26');
+
+    await pressButton('Done');
+
+    expect(screen.getByText('The tape disagrees with this level')).toBeOnTheScreen();
+    expect((await saveLevel(app)).confidence).toBe('low');
+  });
+
+  it('restores the confidence after a mistyped tape reading is corrected', async () => {
+    const app = await compareWithTape('26');
+
+    await fillFields({ 'Depth to water by tape': '20' });
+    await pressButton('Compare');
+    await pressButton('Done');
+
+    expect((await saveLevel(app)).confidence).toBe('high');
+  });
+
+  it('warns when the air temperature differs from that of the correction', async () => {
+    await renderWell({ path: '/level-meter', well: { soundSpeedFactor: 1.02, airTempC: 10 } });
+
+    await fillFields({ 'Air temperature inside the well': '22' });
+
+    expect(screen.getByText(/made at another air temperature/)).toBeOnTheScreen();
+  });
+
   it('is disclosed by a later result', async () => {
     await startMeasurement({ well: { soundSpeedFactor: 0.98 } });
 
@@ -221,6 +292,35 @@ describe('without a well', () => {
     await pressButton('Measure');
 
     expect(await screen.findByText('Enter about how deep the well is.')).toBeOnTheScreen();
+  });
+
+  it('asks before it discards an unsaved level', async () => {
+    await renderApp({ initialUrl: '/level-meter', audio: { sampleRateHz: 16_000 } });
+    await fillFields({ 'Approximate depth': '40' });
+    await pressButton('Measure');
+    await screen.findByText(/High confidence/);
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard this level?')).toBeOnTheScreen();
+  });
+
+  it('keeps the air temperature of the chosen well', async () => {
+    await renderApp({
+      initialUrl: '/level-meter',
+      audio: { sampleRateHz: 16_000 },
+      seed: (database) => database.wells.insert(buildWellContent({ name: 'Barn', airTempC: 18 })),
+    });
+    await fillFields({ 'Approximate depth': '40' });
+    await pressButton('Measure');
+
+    await pressButton('Save to a well');
+    await pressButton('Barn');
+    await pressButton('Measure level');
+
+    expect(await screen.findByLabelText('Air temperature inside the well')).toHaveDisplayValue(
+      '18',
+    );
   });
 
   it('saves the level to a well that is added afterwards', async () => {

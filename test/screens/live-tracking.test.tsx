@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { buildWellContent } from '../support/factories.ts';
+import { renderApp } from '../support/render-app.tsx';
 import { renderWell } from '../support/render-well.ts';
-import { pressButton } from '../support/screen-actions.ts';
+import { fillFields, pressButton } from '../support/screen-actions.ts';
 
 const AUDIO_SPEED_FACTOR = 10;
 
@@ -65,4 +67,51 @@ it('keeps the series and offers to resume after a call', async () => {
 
   expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Depth to water went from/)).toBeOnTheScreen();
+});
+
+it('hides the rate while readings fail', async () => {
+  const app = await startTracking('clearEcho');
+  await screen.findByText('Steady');
+
+  await app.controls.setState({ scenarioName: 'mutedSpeaker' });
+  await screen.findByText('No sound heard');
+
+  expect(screen.queryByText('Steady')).toBeNull();
+});
+
+it('marks the level from before a pause as old after resuming', async () => {
+  await startTracking('clearEcho');
+  await screen.findByText('Steady');
+  await pressButton('Pause');
+
+  await pressButton('Resume');
+
+  expect(screen.getByText('No new reading')).toBeOnTheScreen();
+});
+
+it.each(['Close', 'End tracking'])('asks before "%s" discards unsaved readings', async (label) => {
+  await startTracking('clearEcho');
+  await screen.findByText(/High confidence/);
+  await pressButton('Pause');
+
+  await pressButton(label);
+
+  expect(await screen.findByText('Discard these readings?')).toBeOnTheScreen();
+});
+
+it('cannot save the same reading twice without a well', async () => {
+  await renderApp({
+    initialUrl: '/level-meter',
+    audio: { sampleRateHz: 16_000 },
+    seed: (database) => database.wells.insert(buildWellContent({ name: 'Barn' })),
+  });
+  await fillFields({ 'Approximate depth': '40' });
+  await pressButton('Track live');
+  await screen.findByText(/High confidence/);
+  await pressButton('Pause');
+
+  await pressButton('Save to a well');
+  await pressButton('Barn');
+
+  expect(await screen.findByRole('button', { name: 'Saved' })).toBeDisabled();
 });

@@ -1,6 +1,7 @@
 import { LIMITS } from '@well/domain/records';
 import Activity from 'lucide-react-native/icons/activity';
 import Mic from 'lucide-react-native/icons/mic';
+import { useWatch } from 'react-hook-form';
 import { Button } from '../../ui/button.tsx';
 import { FieldRow } from '../../ui/field.tsx';
 import { Row } from '../../ui/layout.tsx';
@@ -16,6 +17,7 @@ type GuidanceViewProps = { meter: MeterController; needsPermission: boolean };
 
 export function GuidanceView({ meter, needsPermission }: GuidanceViewProps) {
   const { control, log } = meter;
+  const airTempC = useWatch({ control, name: 'airTempC' });
   return (
     <MeterFrame
       meter={meter}
@@ -73,8 +75,8 @@ export function GuidanceView({ meter, needsPermission }: GuidanceViewProps) {
         requiredMessage="Enter the air temperature inside the well."
         hint="About as cool as the well’s water, whatever the weather."
       />
+      {log && <TapeCorrectionNotice well={log.well} airTempC={airTempC} />}
       <GuidanceCard />
-      {log && <TapeCorrectionNotice well={log.well} />}
     </MeterFrame>
   );
 }

@@ -9,6 +9,8 @@ export type MeterController = MeterActions & {
   control: Control<MeterFormValues>;
   saveLabel: string;
   saveAction: { isPending: boolean; hasFailed: boolean };
+  /** The takenAt of the tracked reading that was saved last. */
+  savedTakenAt?: string;
   startMeasurement: () => void;
   startTracking: () => void;
   saveReading: (timedReading: TimedReading) => void;

@@ -33,6 +33,8 @@ export type TrackingState = {
   isRunning: boolean;
   points: TrackedLevel[];
   latest?: TimedReading;
+  /** True from a start or resumption until its first reading. */
+  isAwaitingReading?: boolean;
   /** Why the latest attempt added no point. */
   problem?: MeterProblem;
 };
@@ -77,6 +79,7 @@ function updateTrackingState(state: TrackingState, event: RecorderEvent, now: Da
     ...state,
     points: appendTrackedLevel(state.points, { timeMs: now.getTime(), levelM: estimate.levelM }),
     latest: { reading: estimate, takenAt: formatLocalTimestamp(now) },
+    isAwaitingReading: false,
     problem: undefined,
   };
 }
@@ -88,7 +91,13 @@ export function observeTrackingStates(
   previousState: MeterState,
 ): Observable<TrackingState> {
   const { points = [], latest } = previousState.type === 'tracking' ? previousState : {};
-  const initialState: TrackingState = { type: 'tracking', isRunning: true, points, latest };
+  const initialState: TrackingState = {
+    type: 'tracking',
+    isRunning: true,
+    isAwaitingReading: true,
+    points,
+    latest,
+  };
   return observeLevelRecordings(services, acoustics).pipe(
     filter(({ type }) => type !== 'progress'),
     scan(

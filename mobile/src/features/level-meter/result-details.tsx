@@ -1,4 +1,5 @@
 import type { LevelReading } from '@well/domain/acoustics';
+import type { TapeCheck } from '@well/domain/tape-check';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
 import { useServices } from '../../platform/services-context.ts';
@@ -66,9 +67,14 @@ export function LevelChangeRow({ levelM, previous }: LevelChangeRowProps) {
   );
 }
 
-type ResultActionsProps = { meter: MeterController; state: FinishedState; reading?: LevelReading };
+type ResultActionsProps = {
+  meter: MeterController;
+  state: FinishedState;
+  reading?: LevelReading;
+  onTapeCompared?: (check: TapeCheck) => void;
+};
 
-export function ResultActions({ meter, state, reading }: ResultActionsProps) {
+export function ResultActions({ meter, state, reading, onTapeCompared }: ResultActionsProps) {
   const [isTapeCheckOpen, setIsTapeCheckOpen] = useState(false);
   const well = meter.log?.well;
   return (
@@ -87,6 +93,7 @@ export function ResultActions({ meter, state, reading }: ResultActionsProps) {
               well={well}
               acousticLevelM={reading.levelM}
               settings={state.recording.settings}
+              onCompared={onTapeCompared}
               onCorrected={meter.applySoundSpeedFactor}
               onDismiss={() => setIsTapeCheckOpen(false)}
             />

@@ -18,6 +18,19 @@ import { MeterFrame } from './meter-frame.tsx';
 import type { FinishedState } from './meter-states.ts';
 import { LevelChangeRow, ReadingQuality, ResultActions } from './result-details.tsx';
 
+const UNCLEAR_ECHO_NOTICE = {
+  tone: 'watch',
+  title: 'Treat this level with caution',
+  message:
+    'The echoes were unclear. Repeat, or check with a tape. You can save it, but diagnoses will not use it.',
+} as const;
+
+const WRONG_ECHO_NOTICE = {
+  tone: 'warning',
+  title: 'The tape disagrees with this level',
+  message: 'Enter the tape reading by hand. If you save this level, diagnoses will not use it.',
+} as const;
+
 type ResultViewProps = {
   meter: MeterController;
   state: FinishedState;
@@ -28,10 +41,13 @@ export function ResultView({ meter, state, estimate }: ResultViewProps) {
   const { takenAt } = state;
   const kind = useWatch({ control: meter.control, name: 'kind' });
   const [candidateIndex, setCandidateIndex] = useState(-1);
+  const [contradictedLevelM, setContradictedLevelM] = useState<number>();
   const previous = findPreviousReading({ kind, takenAt }, meter.log?.measurements ?? []);
   const candidates = orderCandidates(estimate.candidates, previous?.valueM);
   const isAmbiguous = candidates.length > 0;
-  const reading = isAmbiguous ? estimate.candidates[candidateIndex] : estimate;
+  const selected = isAmbiguous ? estimate.candidates[candidateIndex] : estimate;
+  const isContradicted = selected !== undefined && selected.levelM === contradictedLevelM;
+  const reading = isContradicted ? { ...selected, confidence: 'low' as const } : selected;
   const quality = reading && (
     <ReadingQuality
       reading={reading}
@@ -67,7 +83,7 @@ export function ResultView({ meter, state, estimate }: ResultViewProps) {
         <>
           <CandidatePicker
             candidates={candidates}
-            selected={reading}
+            selected={selected}
             onSelect={(candidate) => setCandidateIndex(estimate.candidates.indexOf(candidate))}
           />
           {quality}
@@ -76,11 +92,7 @@ export function ResultView({ meter, state, estimate }: ResultViewProps) {
         <LevelFigure levelM={estimate.levelM}>{quality}</LevelFigure>
       )}
       {reading?.confidence === 'low' && (
-        <Notice
-          tone="watch"
-          title="Treat this level with caution"
-          message="The echoes were unclear. Repeat, or check with a tape. You can save it, but diagnoses will not use it."
-        />
+        <Notice {...(isContradicted ? WRONG_ECHO_NOTICE : UNCLEAR_ECHO_NOTICE)} />
       )}
       <EchoCard
         trace={estimate.trace}
@@ -91,7 +103,14 @@ export function ResultView({ meter, state, estimate }: ResultViewProps) {
         {previous && reading && <LevelChangeRow levelM={reading.levelM} previous={previous} />}
         <WaterConditionRows meter={meter} />
       </Card>
-      <ResultActions meter={meter} state={state} reading={reading} />
+      <ResultActions
+        meter={meter}
+        state={state}
+        reading={reading}
+        onTapeCompared={({ outcome }) =>
+          setContradictedLevelM(outcome === 'wrong_echo' ? selected?.levelM : undefined)
+        }
+      />
     </MeterFrame>
   );
 }

@@ -50,6 +50,7 @@ type TapeCheckSheetProps = {
   well: Well;
   acousticLevelM: number;
   settings: MeasurementSettings;
+  onCompared?: (check: TapeCheck) => void;
   onCorrected: (soundSpeedFactor: number) => void;
   onDismiss: () => void;
 };
@@ -58,6 +59,7 @@ export function TapeCheckSheet({
   well,
   acousticLevelM,
   settings,
+  onCompared,
   onCorrected,
   onDismiss,
 }: TapeCheckSheetProps) {
@@ -67,15 +69,18 @@ export function TapeCheckSheet({
   });
   const tapeLevelM = useWatch({ control, name: 'tapeLevelM' });
   const [submittedLevelM, setSubmittedLevelM] = useState<NumberValue>(null);
-  const submitForm = handleSubmit((values) => setSubmittedLevelM(values.tapeLevelM));
+
+  function compareWithTape(levelM: number): TapeCheck {
+    const { soundSpeedFactor } = settings;
+    return evaluateTapeCheck({ acousticLevelM, tapeLevelM: levelM, soundSpeedFactor });
+  }
+
+  const submitForm = handleSubmit((values) => {
+    setSubmittedLevelM(values.tapeLevelM);
+    if (values.tapeLevelM !== null) onCompared?.(compareWithTape(values.tapeLevelM));
+  });
   const check =
-    tapeLevelM !== null && tapeLevelM === submittedLevelM
-      ? evaluateTapeCheck({
-          acousticLevelM,
-          tapeLevelM,
-          soundSpeedFactor: settings.soundSpeedFactor,
-        })
-      : undefined;
+    tapeLevelM !== null && tapeLevelM === submittedLevelM ? compareWithTape(tapeLevelM) : undefined;
 
   const saveAction = useAsyncAction(async (soundSpeedFactor: number) => {
     // The factor holds only together with the temperature that it was measured at.

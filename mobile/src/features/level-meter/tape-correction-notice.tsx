@@ -8,19 +8,34 @@ import { WriteErrorNotice } from '../common/write-error-notice.tsx';
 import { describeTapeCorrection } from '../measurements/measurement-text.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 
-export function TapeCorrectionNotice({ well }: { well: Well }) {
+type TapeCorrectionNoticeProps = {
+  well: Well;
+  /** The temperature that the next measurement will use. */
+  airTempC?: number | null;
+};
+
+export function TapeCorrectionNotice({
+  well,
+  airTempC = well.airTempC,
+}: TapeCorrectionNoticeProps) {
   const database = useDatabase();
   const formatter = useFormatter();
   const removeAction = useAsyncAction(() =>
     database.wells.update(well.id, { soundSpeedFactor: undefined }),
   );
   if (well.soundSpeedFactor === undefined) return null;
+  // soundSpeedFactor already compensates any error in well.airTempC.
+  const isAirTempChanged = well.airTempC !== undefined && airTempC !== well.airTempC;
   return (
     <Notice
-      tone="info"
+      tone={isAirTempChanged ? 'watch' : 'info'}
       icon={Ruler}
       title={describeTapeCorrection(well.soundSpeedFactor, formatter)}
-      message="If you change the air temperature, check against a tape again."
+      message={
+        isAirTempChanged
+          ? 'It was made at another air temperature. Remove it, or check against a tape again.'
+          : 'If you change the air temperature, check against a tape again.'
+      }
     >
       <Button variant="text" label="Remove correction" onPress={removeAction.startAction} />
       {removeAction.hasFailed && <WriteErrorNotice />}

@@ -1,17 +1,20 @@
-import { computeLevelRateMPerMin, type TrackedLevel } from '@well/domain/tracking';
+import { computeLevelRateMPerMin } from '@well/domain/tracking';
 import Minus from 'lucide-react-native/icons/minus';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useState } from 'react';
 import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
+import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SaveFooter } from '../forms/save-footer.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
+import { TRACKING_DISCARD_TEXTS } from './discard-texts.ts';
 import { PROBLEM_TEXTS } from './failure-text.ts';
 import { LevelFigure } from './level-figure.tsx';
 import type { MeterController } from './meter-controller.ts';
@@ -25,9 +28,15 @@ import { TrackingPlot } from './tracking-plot.tsx';
 /** A slower change cannot be told from the scatter of a minute of readings. */
 const MIN_RATE_M_PER_MIN = 0.02;
 
-function RateBadge({ points }: { points: TrackedLevel[] }) {
+function isLevelStale({ isRunning, isAwaitingReading = false, problem }: TrackingState): boolean {
+  return !isRunning || isAwaitingReading || problem !== undefined;
+}
+
+function RateBadge({ state }: { state: TrackingState }) {
   const formatter = useFormatter();
-  const rateMPerMin = computeLevelRateMPerMin(points);
+  if (!state.isRunning) return <Badge tone="neutral" icon={Pause} label="Paused" />;
+  if (isLevelStale(state)) return <Badge tone="neutral" label="No new reading" />;
+  const rateMPerMin = computeLevelRateMPerMin(state.points);
   if (rateMPerMin === undefined) return <Badge tone="neutral" label="Finding the rate" />;
   if (Math.abs(rateMPerMin) < MIN_RATE_M_PER_MIN)
     return <Badge tone="ok" icon={Minus} label="Steady" />;
@@ -42,7 +51,14 @@ function RateBadge({ points }: { points: TrackedLevel[] }) {
 export function TrackingView({ meter, state }: { meter: MeterController; state: TrackingState }) {
   const formatter = useFormatter();
   const { isRunning, points, latest, problem } = state;
-  const isSaved = meter.log?.measurements.some(({ takenAt }) => takenAt === latest?.takenAt);
+  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const isSaved = latest !== undefined && latest.takenAt === meter.savedTakenAt;
+
+  function endTracking() {
+    if (latest && !isSaved) setIsConfirmingEnd(true);
+    else meter.showGuidance();
+  }
+
   return (
     <MeterFrame
       meter={meter}
@@ -60,7 +76,7 @@ export function TrackingView({ meter, state }: { meter: MeterController; state: 
                 label="Resume"
                 onPress={meter.startTracking}
               />
-              <Button grow variant="secondary" label="End tracking" onPress={meter.showGuidance} />
+              <Button grow variant="secondary" label="End tracking" onPress={endTracking} />
             </Row>
           )}
           <SaveFooter
@@ -72,7 +88,7 @@ export function TrackingView({ meter, state }: { meter: MeterController; state: 
       }
     >
       <LevelKindControl meter={meter} />
-      <LevelFigure levelM={latest?.reading.levelM} isStale={!isRunning || problem !== undefined}>
+      <LevelFigure levelM={latest?.reading.levelM} isStale={isLevelStale(state)}>
         {latest && (
           <ReadingQuality
             reading={latest.reading}
@@ -94,11 +110,7 @@ export function TrackingView({ meter, state }: { meter: MeterController; state: 
               <Text role="heading" variant="subheading">
                 Depth to water, {formatter.getSymbol('length')}
               </Text>
-              {isRunning ? (
-                <RateBadge points={points} />
-              ) : (
-                <Badge tone="neutral" icon={Pause} label="Paused" />
-              )}
+              <RateBadge state={state} />
             </Row>
             <TrackingPlot points={points} />
             <Text variant="caption" color="textMuted">
@@ -118,6 +130,15 @@ export function TrackingView({ meter, state }: { meter: MeterController; state: 
       <Card isList>
         <WaterConditionRows meter={meter} />
       </Card>
+      {isConfirmingEnd && (
+        <ConfirmationSheet
+          {...TRACKING_DISCARD_TEXTS}
+          isDestructive
+          confirmLabel="Discard"
+          onConfirm={meter.showGuidance}
+          onCancel={() => setIsConfirmingEnd(false)}
+        />
+      )}
     </MeterFrame>
   );
 }

@@ -26,12 +26,21 @@ export function useLevelMeter() {
   const services = useServices();
   const [state, setState] = useState<MeterState>({ type: 'guidance' });
   const subscriptionRef = useRef<Subscription>(undefined);
+  const isFocusedRef = useRef(false);
 
   const stopRecording = useCallback(() => {
     subscriptionRef.current?.unsubscribe();
     setState(getStoppedState);
   }, []);
-  useFocusEffect(useCallback(() => stopRecording, [stopRecording]));
+  useFocusEffect(
+    useCallback(() => {
+      isFocusedRef.current = true;
+      return () => {
+        isFocusedRef.current = false;
+        stopRecording();
+      };
+    }, [stopRecording]),
+  );
 
   // An effect runs after the microphone is released, so the vibration is never recorded.
   const finalStatus = state.type === 'finished' ? state.recording.estimate.status : undefined;
@@ -45,6 +54,8 @@ export function useLevelMeter() {
   }
 
   function followStates(states: Observable<MeterState>) {
+    // A permission request can resolve after the screen has closed, when nothing would unsubscribe.
+    if (!isFocusedRef.current) return;
     subscriptionRef.current?.unsubscribe();
     subscriptionRef.current = states.subscribe({ next: setState, error: showError });
   }

@@ -43,7 +43,7 @@ type MeasurementFormScreenProps = { well: Well; original?: Measurement };
 
 /** Edits the original measurement, or adds one by hand. */
 export function MeasurementFormScreen({ well, original }: MeasurementFormScreenProps) {
-  const params = useLocalSearchParams<{ kind?: string }>();
+  const params = useLocalSearchParams<{ kind?: string; turbid?: string; isRecovering?: string }>();
   const { getCurrentTime } = useServices();
   const router = useRouter();
   const { control, formState, handleSubmit } = useForm({
@@ -52,6 +52,8 @@ export function MeasurementFormScreen({ well, original }: MeasurementFormScreenP
       original ?? {
         kind: MEASUREMENT_KINDS.find((kind) => kind === params.kind) ?? 'static_level',
         takenAt: formatLocalTimestamp(getCurrentTime()),
+        turbid: params.turbid === 'true',
+        levelStatus: params.isRecovering === 'true' ? 'recovering' : undefined,
       },
     ),
   });

@@ -20,7 +20,7 @@ type SaveOptions = {
   well: Well | undefined;
   /** The record to update. Without it, saving inserts one. */
   original?: Measurement;
-  onSaved: (well: Well) => void;
+  onSaved: (well: Well, draft: MeasurementDraft) => void;
 };
 
 /** The one path by which screens store a measurement. The screen renders promptSheet. */
@@ -38,8 +38,10 @@ export function useSaveMeasurement({ well: presetWell, original, onSaved }: Save
 
   async function writeDraft(draft: MeasurementDraft, well: Well) {
     if (original) return database.measurements.update(original.id, draft);
+    // A draft made without a well did not start from well.airTempC, so it must not replace it.
+    const canUpdateAirTemp = presetWell !== undefined || well.airTempC === undefined;
     // The insert comes last, so that a retry after a failure cannot store the measurement twice.
-    if (draft.airTempC !== undefined && draft.airTempC !== well.airTempC) {
+    if (canUpdateAirTemp && draft.airTempC !== undefined && draft.airTempC !== well.airTempC) {
       await database.wells.update(well.id, { airTempC: draft.airTempC });
     }
     return database.measurements.insert({ ...draft, wellId: well.id });
@@ -55,7 +57,7 @@ export function useSaveMeasurement({ well: presetWell, original, onSaved }: Save
       }
       await writeDraft(draft, well);
       showSnackbar({ text: `${KIND_LABELS[draft.kind]} saved` });
-      onSaved(well);
+      onSaved(well, draft);
     },
   );
 
