@@ -13,6 +13,8 @@ type LogRowProps = {
   description: string;
   figure?: { value: string; unit?: string };
   qualifiers?: string[];
+  /** A sentence about what the entry shows. */
+  result?: string;
   note?: string;
   onPress: () => void;
 };
@@ -23,13 +25,16 @@ export function LogRow({
   description,
   figure,
   qualifiers = [],
+  result,
   note,
   onPress,
 }: LogRowProps) {
   const figureText = figure && `${figure.value} ${figure.unit ?? ''}`.trim();
   return (
     <Touchable
-      label={[title, figureText, description, ...qualifiers, note].filter(Boolean).join(', ')}
+      label={[title, figureText, description, ...qualifiers, result, note]
+        .filter(Boolean)
+        .join(', ')}
       accessibilityHint="Opens the entry to edit or delete it"
       onPress={() => onPress()}
     >
@@ -43,6 +48,7 @@ export function LogRow({
           <Text variant="caption" color="textMuted">
             {description}
           </Text>
+          {result !== undefined && <Text variant="captionStrong">{result}</Text>}
           {note !== undefined && (
             <Text variant="caption" numberOfLines={2}>
               {note}

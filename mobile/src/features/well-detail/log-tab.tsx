@@ -1,38 +1,44 @@
 import { FlashList } from '@shopify/flash-list';
-import { isLevelKind, type Measurement } from '@well/domain/records';
-import { useRouter } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
-import { Button } from '../../ui/button.tsx';
+import { useMemo, useState, type ReactNode } from 'react';
 import { CardSegment } from '../../ui/card.tsx';
 import { ChipGroup } from '../../ui/chip-group.tsx';
 import { Column, Divider, Row } from '../../ui/layout.tsx';
 import { MessageState } from '../../ui/message-state.tsx';
+import type { Option } from '../../ui/segmented-control.tsx';
+import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/metrics.ts';
 import type { WellLog } from '../wells/well-loader.tsx';
+import { AddEntryButton } from './add-entry-button.tsx';
+import { listLogEntries, type LogEntry } from './log-entries.ts';
 import { MeasurementRow } from './measurement-row.tsx';
-import { WellOverview } from './well-overview.tsx';
+import { ServiceEventRow } from './service-event-row.tsx';
 
-const FILTER_OPTIONS = [
+type LogFilter = 'all' | LogEntry['category'];
+
+const FILTER_OPTIONS: Option<LogFilter>[] = [
   { value: 'all', label: 'All' },
   { value: 'level', label: 'Level' },
   { value: 'depth', label: 'Depth' },
   { value: 'yield', label: 'Yield' },
-] as const;
+  { value: 'service', label: 'Service' },
+];
 
-type LogFilter = (typeof FILTER_OPTIONS)[number]['value'];
-
-function matchesFilter({ kind }: Measurement, filter: LogFilter): boolean {
-  return filter === 'all' || filter === (isLevelKind(kind) ? 'level' : kind);
+function EntryRow({ entry }: { entry: LogEntry }) {
+  return entry.category === 'service' ? (
+    <ServiceEventRow event={entry.event} cleaningEffect={entry.cleaningEffect} />
+  ) : (
+    <MeasurementRow measurement={entry.measurement} />
+  );
 }
 
-export function LogTab({ log }: { log: WellLog }) {
-  const router = useRouter();
+/** The overview scrolls with the entries. */
+export function LogTab({ log, overview }: { log: WellLog; overview: ReactNode }) {
   const [filter, setFilter] = useState<LogFilter>('all');
+  const allEntries = useMemo(() => listLogEntries(log), [log]);
   const entries = useMemo(
-    () => log.measurements.filter((measurement) => matchesFilter(measurement, filter)).reverse(),
-    [log.measurements, filter],
+    () => allEntries.filter(({ category }) => filter === 'all' || category === filter),
+    [allEntries, filter],
   );
 
   return (
@@ -42,39 +48,37 @@ export function LogTab({ log }: { log: WellLog }) {
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl }}
       ListHeaderComponent={
-        <Column gap="sm" style={{ paddingBottom: SPACING.sm }}>
-          <WellOverview log={log} />
-          <Row wrap justify="space-between">
+        <Column style={{ paddingBottom: SPACING.xs }}>
+          {overview}
+          <Row justify="space-between" style={{ marginTop: SPACING.xs, marginBottom: -SPACING.sm }}>
+            <Text role="heading" variant="subheading">
+              History
+            </Text>
+            <AddEntryButton wellId={log.well.id} />
+          </Row>
+          {allEntries.length > 0 && (
             <ChipGroup
               label="Filter the log"
               options={FILTER_OPTIONS}
               value={filter}
               onChange={setFilter}
             />
-            <Button
-              variant="text"
-              icon={Plus}
-              label="Add"
-              onPress={() =>
-                router.navigate(`/wells/${log.well.id}/measurements/new?kind=${filter}`)
-              }
-            />
-          </Row>
+          )}
         </Column>
       }
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
           {index > 0 && <Divider />}
-          <MeasurementRow measurement={item} />
+          <EntryRow entry={item} />
         </CardSegment>
       )}
       ListEmptyComponent={
         <MessageState
           icon={NotebookPen}
           tone="neutral"
-          title={filter === 'all' ? 'No measurements' : `No ${filter} entries`}
+          title={allEntries.length === 0 ? 'No measurements' : `No ${filter} entries`}
           message={
-            filter === 'all'
+            allEntries.length === 0
               ? 'Measure the level by sound, or tap Add to enter a reading by hand.'
               : 'Tap Add to enter one, or choose another filter.'
           }

@@ -1,41 +1,78 @@
 import { useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { StackHeader } from '../../ui/header.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { SPACING } from '../../ui/theme/metrics.ts';
+import { ChartsTab } from '../charts/charts-tab.tsx';
+import { DiagnosticsTab } from '../diagnostics/diagnostics-tab.tsx';
+import { useDiagnoses } from '../diagnostics/use-diagnoses.ts';
+import { PhotosTab } from '../photos/photos-tab.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import type { WellLog } from '../wells/well-loader.tsx';
 import { describeWell } from '../wells/well-text.ts';
 import { LogTab } from './log-tab.tsx';
+import { WellOverview } from './well-overview.tsx';
+
+const TABS = ['Log', 'Charts', 'Diagnostics', 'Photos'] as const;
+const TAB_OPTIONS = TABS.map((tab) => ({ value: tab, label: tab }));
 
 export function WellDetailScreen({ log }: { log: WellLog }) {
   const router = useRouter();
   const formatter = useFormatter();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('Log');
+  const { diagnoses, rerunDiagnostics } = useDiagnoses(log);
   const { well } = log;
   const casingText =
     well.casingDiameterMm === undefined
       ? ''
       : ` · ${formatter.formatShortQuantity(well.casingDiameterMm, 'diameter')} casing`;
 
+  function openWellRoute(path: string) {
+    router.navigate(`/wells/${well.id}/${path}`);
+  }
+
+  const overview = (
+    <WellOverview log={log} diagnoses={diagnoses} onStatusPress={() => setTab('Diagnostics')} />
+  );
+
   return (
     <Screen
       header={
         <StackHeader title={well.name} subtitle={describeWell(well, formatter) + casingText}>
-          <IconButton
-            label="Edit well"
-            icon={Pencil}
-            onPress={() => router.navigate(`/wells/${well.id}/edit`)}
-          />
+          <IconButton label="Edit well" icon={Pencil} onPress={() => openWellRoute('edit')} />
         </StackHeader>
       }
       footer={
-        <Button
-          label="Measure level"
-          onPress={() => router.navigate(`/wells/${well.id}/level-meter`)}
-        />
+        <Row wrap gap="sm" align="stretch">
+          <Button grow label="Measure level" onPress={() => openWellRoute('level-meter')} />
+          <Button
+            grow
+            variant="secondary"
+            label="Measure yield"
+            onPress={() => openWellRoute('yield-calculator')}
+          />
+        </Row>
       }
     >
-      <LogTab log={log} />
+      <Column style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm }}>
+        <SegmentedControl
+          role="tab"
+          label="Sections"
+          options={TAB_OPTIONS}
+          value={tab}
+          onChange={setTab}
+        />
+      </Column>
+      {tab === 'Log' && <LogTab log={log} overview={overview} />}
+      {tab === 'Charts' && <ChartsTab log={log} />}
+      {tab === 'Diagnostics' && (
+        <DiagnosticsTab wellId={well.id} diagnoses={diagnoses} onRerun={rerunDiagnostics} />
+      )}
+      {tab === 'Photos' && <PhotosTab log={log} />}
     </Screen>
   );
 }

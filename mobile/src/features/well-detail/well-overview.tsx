@@ -1,13 +1,16 @@
 import { computeWaterAbovePump } from '@well/domain/geometry';
 import { findLatestMeasurement, type Measurement, type Well } from '@well/domain/records';
 import { getCrossSection } from '@well/domain/cross-section';
+import { getMostSevereDiagnosis, type Diagnoses } from '@well/domain/diagnostics';
 import type { ReactNode } from 'react';
 import { useServices } from '../../platform/services-context.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Figure } from '../../ui/figure.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { Touchable } from '../../ui/touchable.tsx';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
+import { getWellStatus } from '../diagnostics/well-status.ts';
 import { formatMeasurementValue, listQualifiers } from '../measurements/measurement-text.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { QuantityFigure } from '../preferences/quantity-figure.tsx';
@@ -16,6 +19,8 @@ import type { WellLog } from '../wells/well-loader.tsx';
 
 /** A longer value, such as 120.50, takes the next smaller size to keep its unit on the line. */
 const MAX_FULL_SIZE_VALUE_LENGTH = 5;
+/** Extends the status badge to the minimum touch target. */
+const BADGE_HIT_SLOP = 10;
 
 function Statistic({
   label,
@@ -86,10 +91,14 @@ function WaterAbovePump({ well, levelM }: { well: Well; levelM: number }) {
   );
 }
 
-export function WellOverview({ log: { well, measurements } }: { log: WellLog }) {
+type WellOverviewProps = { log: WellLog; diagnoses: Diagnoses; onStatusPress: () => void };
+
+export function WellOverview({ log, diagnoses, onStatusPress }: WellOverviewProps) {
+  const { well, measurements } = log;
   const staticLevel = findLatestMeasurement(measurements, 'static_level');
   const lastYield = findLatestMeasurement(measurements, 'yield');
-  const section = getCrossSection(well, measurements);
+  const section = getCrossSection(well, measurements, diagnoses);
+  const status = getWellStatus(getMostSevereDiagnosis(diagnoses));
   return (
     <CrossSectionCard section={section}>
       {staticLevel ? (
@@ -103,6 +112,16 @@ export function WellOverview({ log: { well, measurements } }: { log: WellLog }) 
         <WaterAbovePump well={well} levelM={section.waterLevelM} />
       )}
       {lastYield && <MeasuredStatistic label="Last yield" measurement={lastYield} />}
+      {measurements.length > 0 && (
+        <Touchable
+          label={status.spokenLabel}
+          hitSlop={BADGE_HIT_SLOP}
+          onPress={onStatusPress}
+          style={{ alignItems: 'flex-start' }}
+        >
+          <Badge tone={status.tone} label={status.label} />
+        </Touchable>
+      )}
     </CrossSectionCard>
   );
 }

@@ -14,6 +14,7 @@ import { DeleteWellButton } from './delete-well-button.tsx';
 import { EquipmentSection, OwnerSection, PassportSection } from './detail-sections.tsx';
 import { GeometryPreview } from './geometry-preview.tsx';
 import { LocationSection } from './location-section.tsx';
+import { useLinkedFieldFocus } from './use-linked-field-focus.ts';
 import { useStoredDepthConversion } from './use-stored-depth-conversion.ts';
 import {
   convertToWellContent,
@@ -31,6 +32,7 @@ export function WellFormScreen({ well }: { well?: Well }) {
   const form = useForm({ defaultValues: createWellFormValues(well), mode: 'onTouched' });
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   useStoredDepthConversion(form, well);
+  useLinkedFieldFocus(form);
 
   const saveAction = useAsyncAction(async (values: WellFormValues) => {
     const content = convertToWellContent(values);

@@ -9,9 +9,17 @@ import { Figure } from '../../ui/figure.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
+import { getWellStatus } from '../diagnostics/well-status.ts';
 import { formatMeasurementValue, listQualifiers } from '../measurements/measurement-text.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
+import { Sparkline } from './sparkline.tsx';
 import { describeWell } from './well-text.ts';
+
+const UNMEASURED_STATUS = {
+  tone: 'neutral',
+  label: 'No measurements',
+  spokenLabel: 'No measurements',
+} as const;
 
 function useLevelTexts({ lastStaticLevel: level, lastMeasuredAt }: WellSummary) {
   const formatter = useFormatter();
@@ -37,10 +45,15 @@ export function WellCard({ item: { well, summary } }: { item: WellListItem }) {
   const router = useRouter();
   const description = describeWell(well, useFormatter());
   const { value, unit, detail } = useLevelTexts(summary);
-  const status = summary.lastMeasuredAt === undefined ? 'No measurements' : undefined;
+  const status =
+    summary.lastMeasuredAt === undefined
+      ? UNMEASURED_STATUS
+      : getWellStatus(summary.worstDiagnosis);
   return (
     <Touchable
-      label={[well.name, description, status, value, unit, detail].filter(Boolean).join(', ')}
+      label={[well.name, description, status.spokenLabel, value, unit, detail]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => router.navigate(`/wells/${well.id}`)}
     >
       <Card gap="sm">
@@ -53,15 +66,18 @@ export function WellCard({ item: { well, summary } }: { item: WellListItem }) {
               {description}
             </Text>
           </Column>
-          {status !== undefined && <Badge tone="neutral" label={status} />}
+          <Badge tone={status.tone} label={status.label} />
         </Row>
         {detail !== '' && (
-          <Column>
-            {value !== undefined && <Figure variant="title" value={value} unit={unit} />}
-            <Text variant="caption" color="textMuted">
-              {detail}
-            </Text>
-          </Column>
+          <Row gap="sm" align="flex-end">
+            <Column fill>
+              {value !== undefined && <Figure variant="title" value={value} unit={unit} />}
+              <Text variant="caption" color="textMuted">
+                {detail}
+              </Text>
+            </Column>
+            <Sparkline points={summary.sparkline} />
+          </Row>
         )}
       </Card>
     </Touchable>

@@ -7,19 +7,21 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { WellListItem } from '../../database/types.ts';
 import { Button } from '../../ui/button.tsx';
-import { Column } from '../../ui/layout.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 import { MessageState } from '../../ui/message-state.tsx';
 import { ScrollBody } from '../../ui/screen.tsx';
 import { SearchInput } from '../../ui/search-input.tsx';
 import { MAIN_ACTION_HEIGHT, RADII, SPACING } from '../../ui/theme/metrics.ts';
 import { useColors } from '../../ui/theme/use-colors.ts';
 import { WellCard } from './well-card.tsx';
-import { searchWells } from './well-search.ts';
+import { WellOrderButton } from './well-order-button.tsx';
+import { searchWells, type WellOrder } from './well-search.ts';
 
 export function WellList({ items }: { items: WellListItem[] }) {
   const router = useRouter();
   const colors = useColors();
   const [searchText, setSearchText] = useState('');
+  const [order, setOrder] = useState<WellOrder>('severity');
   const addButton = (
     <Button label="Add well" icon={Plus} onPress={() => router.navigate('/wells/new')} />
   );
@@ -40,11 +42,18 @@ export function WellList({ items }: { items: WellListItem[] }) {
 
   return (
     <>
-      <Column style={styles.item}>
-        <SearchInput label="Search wells or clients" value={searchText} onChange={setSearchText} />
-      </Column>
+      <Row style={[styles.item, { paddingRight: SPACING.xs }]}>
+        <Column fill>
+          <SearchInput
+            label="Search wells or clients"
+            value={searchText}
+            onChange={setSearchText}
+          />
+        </Column>
+        <WellOrderButton value={order} onChange={setOrder} />
+      </Row>
       <FlashList
-        data={searchWells(items, searchText)}
+        data={searchWells(items, searchText, order)}
         keyExtractor={({ well }) => well.id}
         renderItem={({ item }) => (
           <Column style={styles.item}>

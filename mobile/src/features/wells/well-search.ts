@@ -1,21 +1,42 @@
+import { compareBySeverity } from '@well/domain/diagnostics';
+import { deburr } from 'es-toolkit/string';
 import type { WellListItem } from '../../database/types.ts';
+
+type Comparator = (first: WellListItem, second: WellListItem) => number;
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
-function normalizeForSearch(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .toLowerCase();
+/** A well without measurements counts as measured before any other. */
+function getLastMeasuredMs({ summary: { lastMeasuredAt } }: WellListItem): number {
+  return lastMeasuredAt === undefined ? Number.MIN_SAFE_INTEGER : Date.parse(lastMeasuredAt);
 }
 
-/** Returns the wells whose name or client contains every word of searchText, ordered by name. */
-export function searchWells(items: readonly WellListItem[], searchText: string): WellListItem[] {
-  const words = normalizeForSearch(searchText).split(/\s+/);
+const COMPARATORS = {
+  severity: (first, second) =>
+    compareBySeverity(first.summary.worstDiagnosis, second.summary.worstDiagnosis),
+  lastMeasured: (first, second) => getLastMeasuredMs(second) - getLastMeasuredMs(first),
+  name: (first, second) => nameCollator.compare(first.well.name, second.well.name),
+} satisfies Record<string, Comparator>;
+
+export type WellOrder = keyof typeof COMPARATORS;
+
+/** Removes case and accents. NFD covers non-Latin scripts; deburr also maps letters such as ø. */
+function normalizeForSearch(text: string): string {
+  return deburr(text.normalize('NFD')).toLowerCase().replaceAll('’', "'");
+}
+
+/** Returns the wells whose name or client contains every word of searchText. Names break ties. */
+export function searchWells(
+  items: readonly WellListItem[],
+  searchText: string,
+  order: WellOrder = 'name',
+): WellListItem[] {
+  const words = normalizeForSearch(searchText).split(/\s+/).filter(Boolean);
   return items
-    .filter(({ well }) => {
-      const text = normalizeForSearch(`${well.name} ${well.clientLabel ?? ''}`);
-      return words.every((word) => text.includes(word));
-    })
-    .sort((first, second) => nameCollator.compare(first.well.name, second.well.name));
+    .filter(({ well }) =>
+      words.every((word) =>
+        normalizeForSearch(`${well.name} ${well.clientLabel ?? ''}`).includes(word),
+      ),
+    )
+    .sort((first, second) => COMPARATORS[order](first, second) || COMPARATORS.name(first, second));
 }
