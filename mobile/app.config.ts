@@ -18,11 +18,11 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     // The project template and the libraries declare these, and the app uses none of them.
+    // WRITE_EXTERNAL_STORAGE must stay: expo-image-picker's camera requires it before Android 10.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [
@@ -36,6 +36,15 @@ const config: ExpoConfig = {
           'The microphone picks up the echo from your well to measure the water level. Recordings stay on your phone unless you share them.',
         enableBackgroundPlayback: false,
         enableBackgroundRecording: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      // microphonePermission must stay unset: false removes RECORD_AUDIO from the whole app.
+      {
+        cameraPermission:
+          'The camera takes photos of your well and its equipment for the well’s log.',
+        photosPermission: 'The photos that you choose are added to the well’s log.',
       },
     ],
     [

@@ -1,5 +1,6 @@
 import { defaultHashSha256 } from 'rxdb/plugins/utils';
 import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
+import { ImageView } from '../../mobile/src/platform/image-view.tsx';
 import type { DeviceLocale, Services } from '../../mobile/src/platform/services.ts';
 import type { DevControls } from '../fakes/dev-controls.ts';
 import { createFakeAudio } from '../fakes/fake-audio.ts';
@@ -8,6 +9,8 @@ import { createFakeNetwork } from '../fakes/fake-network.ts';
 import { injectWriteFailures } from '../fakes/write-failures.ts';
 import { DateTimeDialog } from './date-time-dialog.tsx';
 import { downloadFile } from './download-file.ts';
+import { createBrowserPhotoFileStore } from './photo-file-store.ts';
+import { createBrowserPhotoPicker } from './photo-picker.ts';
 
 function getBrowserLocale(): DeviceLocale {
   const languageTag = navigator.language;
@@ -27,10 +30,16 @@ export function createBrowserServices(controls: DevControls): Services {
     audio: createFakeAudio(controls),
     location: createFakeLocation(controls),
     network: createFakeNetwork(controls),
+    photoPicker: createBrowserPhotoPicker(controls),
+    photoFiles: createBrowserPhotoFileStore(),
     shareFile: downloadFile,
     openSystemSettings: () => {
-      if (window.confirm('System settings: allow the microphone and location?')) {
-        controls.setState({ microphonePermission: 'granted', locationPermission: 'granted' });
+      if (window.confirm('System settings: allow the microphone, location and camera?')) {
+        controls.setState({
+          microphonePermission: 'granted',
+          locationPermission: 'granted',
+          cameraPermission: 'granted',
+        });
         // AppState reports this event as the return from the settings app.
         document.dispatchEvent(new Event('visibilitychange'));
       }
@@ -40,6 +49,7 @@ export function createBrowserServices(controls: DevControls): Services {
     playHaptic: () => undefined,
     acquireWakeLock: () => () => undefined,
     logError: (error) => console.warn(error),
+    ImageView,
     DateTimePicker: DateTimeDialog,
   };
 }

@@ -66,7 +66,11 @@ export function ControlSheet({ controls, hasDeviceSensors, onDismiss }: ControlS
           />
         )}
         {state.sensorSource === 'simulated' && (
-          <SensorControls state={state} onChange={controls.setState} />
+          <SensorControls
+            state={state}
+            hasDeviceCamera={hasDeviceSensors}
+            onChange={controls.setState}
+          />
         )}
       </Column>
     </Sheet>

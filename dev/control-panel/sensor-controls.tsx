@@ -27,9 +27,13 @@ const GPS_OPTIONS = [
   { value: 'pending', label: 'Pending' },
 ] as const;
 
-type SensorControlsProps = { state: DevState; onChange: (changes: Partial<DevState>) => void };
+type SensorControlsProps = {
+  state: DevState;
+  hasDeviceCamera: boolean;
+  onChange: (changes: Partial<DevState>) => void;
+};
 
-export function SensorControls({ state, onChange }: SensorControlsProps) {
+export function SensorControls({ state, hasDeviceCamera, onChange }: SensorControlsProps) {
   const { totalDepthM, airTempC } = SCENARIOS[state.scenarioName];
   const scenarioHint = `Measure it as a well of ${totalDepthM} m with air at ${airTempC} °C.`;
 
@@ -64,6 +68,12 @@ export function SensorControls({ state, onChange }: SensorControlsProps) {
       {renderChoice('locationPermission', 'Location permission', PERMISSION_OPTIONS)}
       {renderChoice('locationAnswer', 'Answer to the location request', ANSWER_OPTIONS)}
       {renderChoice('gpsResult', 'GPS result', GPS_OPTIONS)}
+      {!hasDeviceCamera && (
+        <>
+          {renderChoice('cameraPermission', 'Camera permission', PERMISSION_OPTIONS)}
+          {renderChoice('cameraAnswer', 'Answer to the camera request', ANSWER_OPTIONS)}
+        </>
+      )}
     </Column>
   );
 }

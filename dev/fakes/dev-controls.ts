@@ -14,6 +14,8 @@ export type DevState = {
   locationAnswer: PermissionAnswer;
   /** With `pending`, getCurrentFix settles only after another value is selected. */
   gpsResult: 'fix' | 'failure' | 'pending';
+  cameraPermission: PermissionState;
+  cameraAnswer: PermissionAnswer;
   isOffline: boolean;
   isWriteFailing: boolean;
   /** Only the phone entry has a device microphone and GPS to select. */
@@ -39,6 +41,8 @@ const DEFAULT_STATE: DevState = {
   locationPermission: 'undetermined',
   locationAnswer: 'granted',
   gpsResult: 'fix',
+  cameraPermission: 'undetermined',
+  cameraAnswer: 'granted',
   isOffline: false,
   isWriteFailing: false,
   sensorSource: 'simulated',

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { Measurement, Well } from '@well/domain/records';
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import type { Database } from '../../mobile/src/database/types.ts';
 import { buildMeasurementContent, buildWellContent } from '../support/factories.ts';
 import { createDatabaseTestContext, type DatabaseTestContext } from '../support/test-database.ts';
@@ -23,7 +23,7 @@ function insertMeasurement(overrides: Partial<Measurement> = {}) {
   return database.measurements.insert(buildMeasurementContent({ wellId: well.id, ...overrides }));
 }
 
-function markDeleted(repository: 'wells' | 'measurements', id: string) {
+function markDeleted(repository: 'wells' | 'measurements' | 'photos', id: string) {
   testContext.setCurrentTime(DELETION_TIME_MS);
   return database[repository].markDeleted(id);
 }
@@ -103,4 +103,47 @@ it('logs an interrupted purge and completes it after the next start', async () =
 
   expect(testContext.loggedErrors).toHaveLength(1);
   expect(isInFile(well.id)).toBe(false);
+});
+
+describe('photo files', () => {
+  const listPhotoIds = () => testContext.services.photoFiles.listPhotoIds();
+
+  async function importPhoto(): Promise<string> {
+    await database.photoImports.addImages(well.id, [{ uri: 'file:///cache/image.jpg' }]);
+    const [photoId] = await listPhotoIds();
+    return photoId!;
+  }
+
+  it.each([
+    ['keeps the file of a deleted photo for 30 days', RETENTION_MS - 1, 1],
+    ['erases the file of a deleted photo after 30 days', RETENTION_MS, 0],
+  ])('%s', async (_description, elapsedMs, expectedCount) => {
+    await markDeleted('photos', await importPhoto());
+
+    await runPurge(elapsedMs);
+
+    expect(await listPhotoIds()).toHaveLength(expectedCount);
+  });
+
+  it.each([
+    ['keeps the files of a deleted well for 30 days', RETENTION_MS - 1, 1],
+    ['erases the files of a deleted well after 30 days', RETENTION_MS, 0],
+  ])('%s', async (_description, elapsedMs, expectedCount) => {
+    await importPhoto();
+    await markDeleted('wells', well.id);
+
+    await runPurge(elapsedMs);
+
+    expect(await listPhotoIds()).toHaveLength(expectedCount);
+  });
+
+  it('erases only the file that has no record', async () => {
+    const photoId = await importPhoto();
+    const { photoFiles, generateId } = testContext.services;
+    await photoFiles.importImage(generateId(), 'file:///cache/orphan.jpg');
+
+    await runPurge(0);
+
+    expect(await listPhotoIds()).toEqual([photoId]);
+  });
 });

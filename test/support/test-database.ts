@@ -7,6 +7,7 @@ import type { SqliteDriver } from '../../mobile/src/database/sqlite/driver.ts';
 import { createSqliteStorage } from '../../mobile/src/database/sqlite/storage.ts';
 import type { Database } from '../../mobile/src/database/types.ts';
 import { generateSequentialId } from './factories.ts';
+import { createMemoryPhotoFileStore } from './memory-photo-file-store.ts';
 import { openNodeSqliteDriver } from './node-sqlite-driver.ts';
 
 /** Runs before each SQL statement. An exception makes the statement fail. */
@@ -46,6 +47,7 @@ export function createDatabaseTestContext() {
     },
     getCurrentTime: () => currentTime,
     generateId: generateSequentialId,
+    photoFiles: createMemoryPhotoFileStore(),
     logError: (error) => loggedErrors.push(error),
   };
 

@@ -2,9 +2,16 @@ import { createDevControls, type DevState } from '../../dev/fakes/dev-controls.t
 import { createFakeAudio, type FakeAudioOptions } from '../../dev/fakes/fake-audio.ts';
 import { createFakeLocation } from '../../dev/fakes/fake-location.ts';
 import { createFakeNetwork } from '../../dev/fakes/fake-network.ts';
+import { createFakePermission } from '../../dev/fakes/fake-permission.ts';
 import { injectWriteFailures } from '../../dev/fakes/write-failures.ts';
 import type { DatabaseServices } from '../../mobile/src/database/open-database.ts';
-import type { DeviceLocale, Services, SharedFile } from '../../mobile/src/platform/services.ts';
+import { ImageView } from '../../mobile/src/platform/image-view.tsx';
+import type {
+  DeviceLocale,
+  PhotoPicker,
+  Services,
+  SharedFile,
+} from '../../mobile/src/platform/services.ts';
 import { TestDateTimePicker } from './test-date-time-picker.tsx';
 
 const DEFAULT_LOCALE: DeviceLocale = {
@@ -18,6 +25,8 @@ export type TestServiceOptions = {
   /** By default the audio runs at ten times the speed of the fake timers. */
   audio?: FakeAudioOptions;
   locale?: DeviceLocale;
+  /** By default each source returns one image, and there is no selection to recover. */
+  photoPicker?: Partial<PhotoPicker>;
 };
 
 type SideEffects = {
@@ -47,6 +56,12 @@ export function createTestServices(
     audio,
     location: createFakeLocation(controls),
     network: createFakeNetwork(controls),
+    photoPicker: {
+      cameraPermission: createFakePermission(controls, 'camera'),
+      pickImages: async (source) => [{ uri: `file:///cache/${source}.jpg` }],
+      recoverSelection: async () => undefined,
+      ...options.photoPicker,
+    },
     async shareFile(file) {
       sideEffects.sharedFiles.push(file);
     },
@@ -62,6 +77,7 @@ export function createTestServices(
         sideEffects.activeWakeLockCount -= 1;
       };
     },
+    ImageView,
     DateTimePicker: TestDateTimePicker,
   };
   return { services, controls, audio, sideEffects };

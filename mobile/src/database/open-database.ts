@@ -2,7 +2,8 @@ import { createRxDatabase, type RxDatabase } from 'rxdb';
 import { connect, exhaustMap, merge, ReplaySubject, takeUntil } from 'rxjs';
 import type { Services } from '../platform/services.ts';
 import { openStores, type Stores } from './collections.ts';
-import { purgeExpiredRecords } from './purge.ts';
+import { createPhotoImportQueue } from './photo-import-queue.ts';
+import { purgeExpiredRecords, purgeOrphanedPhotoFiles } from './purge.ts';
 import { MEASUREMENT_TYPE, PHOTO_TYPE, SERVICE_EVENT_TYPE } from './record-types.ts';
 import { createWellRecordRepository, createWellRepository } from './repositories.ts';
 import { createSettingsRepository } from './settings-repository.ts';
@@ -18,7 +19,7 @@ const PURGE_DELAY_MS = 5000;
 
 export type DatabaseServices = Pick<
   Services,
-  'storage' | 'hashFunction' | 'getCurrentTime' | 'generateId' | 'logError'
+  'storage' | 'hashFunction' | 'getCurrentTime' | 'generateId' | 'logError' | 'photoFiles'
 >;
 
 function createDatabase(
@@ -32,16 +33,19 @@ function createDatabase(
   const summaryCache = createSummaryCache(stores, services);
   const summaryPolling = pollStaleSummaries(summaryCache, writeQueue, logError);
   const context = { getCurrentTime, generateId, writeQueue, summaryCache, wellStore: stores.wells };
+  const photos = createWellRecordRepository(stores.photos, PHOTO_TYPE, context);
   const closeSignal = new ReplaySubject<void>(1);
   const purgeTimer = setTimeout(() => {
     writeQueue.runTask(() => purgeExpiredRecords(stores, getCurrentTime())).catch(logError);
+    writeQueue.runTask(() => purgeOrphanedPhotoFiles(stores, services.photoFiles)).catch(logError);
   }, PURGE_DELAY_MS);
 
   return {
     wells: createWellRepository(context),
     measurements: createWellRecordRepository(stores.measurements, MEASUREMENT_TYPE, context),
     serviceEvents: createWellRecordRepository(stores.serviceEvents, SERVICE_EVENT_TYPE, context),
-    photos: createWellRecordRepository(stores.photos, PHOTO_TYPE, context),
+    photos,
+    photoImports: createPhotoImportQueue(photos, services),
     settings: createSettingsRepository(stores.settings, writeQueue),
     observeWellList: () =>
       observeCachedWellList(stores, summaryCache).pipe(

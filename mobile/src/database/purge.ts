@@ -1,5 +1,6 @@
 import type { RecordMetadata } from '@well/domain/records';
 import { millisecondsInDay } from 'date-fns/constants';
+import type { PhotoFileStore } from '../platform/services.ts';
 import type { RecordStore, Stores } from './collections.ts';
 
 const RETENTION_MS = 30 * millisecondsInDay;
@@ -40,4 +41,19 @@ export async function purgeExpiredRecords(stores: Stores, currentTime: Date): Pr
   await purgeWellRecords(stores.photos, expiredWellIds, cutoffTimeMs);
   // Wells are last, so an interrupted purge leaves no orphan and the next one completes it.
   await stores.wells.purgeDocuments(expiredWells);
+}
+
+/**
+ * Deletes the files that have no record: those of purged photos and of interrupted imports. It
+ * must run in the write queue, because an import stores the file before the record.
+ */
+export async function purgeOrphanedPhotoFiles(
+  stores: Stores,
+  photoFiles: PhotoFileStore,
+): Promise<void> {
+  const photoIds = await photoFiles.listPhotoIds();
+  const recordIds = new Set((await stores.photos.findByIds(photoIds)).map(({ id }) => id));
+  for (const photoId of photoIds) {
+    if (!recordIds.has(photoId)) await photoFiles.deleteFile(photoId);
+  }
 }

@@ -67,8 +67,12 @@ export function createRecordWriter<StoredRecord extends RecordMetadata>(
     );
   }
 
-  async function insertRecord(content: RecordContent<StoredRecord>): Promise<StoredRecord> {
+  async function insertRecord(
+    content: RecordContent<StoredRecord>,
+    beforeWrite?: (id: string) => Promise<void>,
+  ): Promise<StoredRecord> {
     const document = buildDocument(content, false);
+    await beforeWrite?.(document.id);
     await insertDocuments([document]);
     return document.record;
   }
@@ -98,7 +102,7 @@ export function createRecordWriter<StoredRecord extends RecordMetadata>(
   }
 
   return {
-    insert: (content) => writeQueue.runTask(() => insertRecord(content)),
+    insert: (content, beforeWrite) => writeQueue.runTask(() => insertRecord(content, beforeWrite)),
     insertMany: (contents) => writeQueue.runTask(() => insertRecords(contents)),
     update: (id, changes) => writeQueue.runTask(() => updateRecord(id, changes)),
     markDeleted: (id) => writeQueue.runTask(() => setDeleted(id, true)),

@@ -9,10 +9,15 @@ import type {
 } from '@well/domain/records';
 import type { WellSummary } from '@well/domain/summary';
 import type { Observable } from 'rxjs';
+import type { PhotoImportQueue } from './photo-import-queue.ts';
 
 /** Each write validates the record, sets its metadata and resolves once it is on disk. */
 export type RecordWriter<StoredRecord extends RecordMetadata> = {
-  insert: (content: RecordContent<StoredRecord>) => Promise<StoredRecord>;
+  /** beforeWrite runs in the write queue with the new id. If it rejects, nothing is stored. */
+  insert: (
+    content: RecordContent<StoredRecord>,
+    beforeWrite?: (id: string) => Promise<void>,
+  ) => Promise<StoredRecord>;
   /** Stores all records or none. */
   insertMany: (contents: RecordContent<StoredRecord>[]) => Promise<StoredRecord[]>;
   /** A key with the value undefined removes that field; an absent key keeps it. */
@@ -38,7 +43,9 @@ export type Database = {
   wells: Repository<Well>;
   measurements: WellRecordRepository<Measurement>;
   serviceEvents: WellRecordRepository<ServiceEvent>;
-  photos: WellRecordRepository<Photo>;
+  /** A photo is inserted through photoImports, which also stores its file. */
+  photos: Omit<WellRecordRepository<Photo>, 'insert' | 'insertMany'>;
+  photoImports: PhotoImportQueue;
   settings: {
     observe: () => Observable<Settings>;
     update: (changes: Settings) => Promise<void>;

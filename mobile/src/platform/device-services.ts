@@ -6,10 +6,13 @@ import { IosPickerSheet } from './date-time-picker/ios-picker-sheet.tsx';
 import { generateId } from './generate-id.ts';
 import { playHaptic } from './haptics.ts';
 import { computeSha256 } from './hash.ts';
+import { ImageView } from './image-view.tsx';
 import { getDeviceLocale } from './locale.ts';
 import { locationService } from './location.ts';
 import { logError } from './log-error.ts';
 import { createNetworkService } from './network.ts';
+import { photoFileStore } from './photos/photo-file-store.ts';
+import { photoPicker } from './photos/photo-picker.ts';
 import type { Services } from './services.ts';
 import { shareFile } from './share-file.ts';
 import { openExpoSqliteDriver } from './sqlite-driver.ts';
@@ -25,11 +28,14 @@ export function createDeviceServices(): Services {
     audio: createAudioService(),
     location: locationService,
     network: createNetworkService(),
+    photoPicker,
+    photoFiles: photoFileStore,
     shareFile,
     openSystemSettings: () => Linking.openSettings(),
     playHaptic,
     acquireWakeLock,
     logError,
+    ImageView,
     DateTimePicker: Platform.OS === 'ios' ? IosPickerSheet : AndroidPickerDialog,
   };
 }

@@ -49,6 +49,38 @@ export type NetworkService = {
 
 export type SharedFile = { name: string; mimeType: string; content: Uint8Array | string };
 
+export type PhotoSource = 'camera' | 'library';
+
+/** uri names a temporary file. takenAt is absent when the image has no valid EXIF date. */
+export type PickedImage = { uri: string; takenAt?: string };
+
+export type PhotoPicker = {
+  /** The system's library picker needs no permission. */
+  cameraPermission: Permission;
+  /** Resolves to an empty array when the user cancels. wellId is stored for recoverSelection. */
+  pickImages: (source: PhotoSource, wellId: string) => Promise<PickedImage[]>;
+  /** Returns, once, the result of a pickImages call during which Android destroyed the activity. */
+  recoverSelection: () => Promise<{ wellId: string; images: PickedImage[] } | undefined>;
+};
+
+/** Holds one JPEG file per photo id. */
+export type PhotoFileStore = {
+  /** Stores a downscaled copy of sourceUri without its metadata, and leaves the source intact. */
+  importImage: (photoId: string, sourceUri: string) => Promise<void>;
+  /** Resolves to undefined for a missing file. A URI is valid only until the app restarts. */
+  findUri: (photoId: string) => Promise<string | undefined>;
+  listPhotoIds: () => Promise<string[]>;
+  /** Ignores a missing file. */
+  deleteFile: (photoId: string) => Promise<void>;
+};
+
+export type ImageViewProps = {
+  uri: string;
+  contentFit: 'cover' | 'contain';
+  onLoad?: (size: { width: number; height: number }) => void;
+  onError: () => void;
+};
+
 export type DeviceLocale = {
   regionCode: string | null;
   decimalSeparator: '.' | ',';
@@ -72,6 +104,8 @@ export type Services = {
   audio: AudioService;
   location: LocationService;
   network: NetworkService;
+  photoPicker: PhotoPicker;
+  photoFiles: PhotoFileStore;
   shareFile: (file: SharedFile) => Promise<void>;
   openSystemSettings: () => Promise<void>;
   playHaptic: (kind: 'selection' | 'success' | 'error') => void;
@@ -79,6 +113,8 @@ export type Services = {
   acquireWakeLock: () => () => void;
   /** Records an error that the user has been shown in other words, or that needs no message. */
   logError: (error: unknown) => void;
+  /** Fills its parent with an image, decoded at the displayed size for contentFit `cover`. */
+  ImageView: ComponentType<ImageViewProps>;
   /** The system picker. It is open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 };

@@ -1,0 +1,45 @@
+import { MAX_PHOTO_SIDE_PX, PHOTO_JPEG_QUALITY } from '@well/domain/records';
+import type { PhotoFileStore } from '../../mobile/src/platform/services.ts';
+
+const PATH_PREFIX = '/photos/';
+
+async function encodeJpeg(sourceUri: string): Promise<Blob> {
+  const image = new Image();
+  image.src = sourceUri;
+  await image.decode();
+  const scale = Math.min(1, MAX_PHOTO_SIDE_PX / Math.max(image.width, image.height));
+  const canvas = new OffscreenCanvas(
+    Math.ceil(image.width * scale),
+    Math.ceil(image.height * scale),
+  );
+  canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_JPEG_QUALITY });
+}
+
+/** Keeps the files in the browser's Cache Storage, which persists across reloads. */
+export function createBrowserPhotoFileStore(): PhotoFileStore {
+  const objectUrls = new Map<string, string>();
+  const openCache = () => caches.open('photos');
+  return {
+    async importImage(photoId, sourceUri) {
+      const cache = await openCache();
+      await cache.put(PATH_PREFIX + photoId, new Response(await encodeJpeg(sourceUri)));
+    },
+    async findUri(photoId) {
+      const cache = await openCache();
+      const response = await cache.match(PATH_PREFIX + photoId);
+      if (response === undefined) return undefined;
+      if (!objectUrls.has(photoId))
+        objectUrls.set(photoId, URL.createObjectURL(await response.blob()));
+      return objectUrls.get(photoId);
+    },
+    async listPhotoIds() {
+      const cache = await openCache();
+      return (await cache.keys()).map(({ url }) => new URL(url).pathname.slice(PATH_PREFIX.length));
+    },
+    async deleteFile(photoId) {
+      const cache = await openCache();
+      await cache.delete(PATH_PREFIX + photoId);
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import type { PhotoPicker, PickedImage } from '../../mobile/src/platform/services.ts';
+import type { DevControls } from '../fakes/dev-controls.ts';
+import { createFakePermission } from '../fakes/fake-permission.ts';
+import { SAMPLE_IMAGES } from '../sample-data/sample-images.ts';
+
+function selectImageFiles(): Promise<PickedImage[]> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = 'image/*';
+    input.multiple = true;
+    input.onchange = () =>
+      resolve(Array.from(input.files ?? [], (file) => ({ uri: URL.createObjectURL(file) })));
+    input.oncancel = () => resolve([]);
+    input.click();
+  });
+}
+
+/** The library is a file input, and the camera returns the sample images in rotation. */
+export function createBrowserPhotoPicker(controls: DevControls): PhotoPicker {
+  let captureCount = 0;
+
+  function captureSampleImage(): Promise<PickedImage[]> {
+    const index = captureCount++ % SAMPLE_IMAGES.length;
+    return Promise.resolve(SAMPLE_IMAGES.slice(index, index + 1));
+  }
+
+  return {
+    cameraPermission: createFakePermission(controls, 'camera'),
+    pickImages: (source) => (source === 'camera' ? captureSampleImage() : selectImageFiles()),
+    recoverSelection: () => Promise.resolve(undefined),
+  };
+}

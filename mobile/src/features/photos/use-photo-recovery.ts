@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { useDatabase } from '../../database/database-context.ts';
+import { useServices } from '../../platform/services-context.ts';
+import { useSnackbar } from '../../ui/snackbar.tsx';
+import { formatPhotoCount } from './photo-text.ts';
+
+/** Imports the images that the picker returned after Android had destroyed the activity. */
+export function usePhotoRecovery(): void {
+  const { photoPicker, logError } = useServices();
+  const { photoImports } = useDatabase();
+  const showSnackbar = useSnackbar();
+
+  useEffect(() => {
+    async function recoverPhotos() {
+      const selection = await photoPicker.recoverSelection();
+      if (selection === undefined) return;
+      showSnackbar({
+        text: `Adding ${formatPhotoCount(selection.images.length)} from before the app restarted`,
+      });
+      await photoImports.addImages(selection.wellId, selection.images);
+    }
+    recoverPhotos().catch(logError);
+  }, [photoPicker, photoImports, showSnackbar, logError]);
+}

@@ -1,0 +1,26 @@
+import { expect, type Page } from '@playwright/test';
+import { insertWell, loadUrl, openApp } from './dev-app.ts';
+import { pressButton } from './page-actions.ts';
+
+export function getPhotoTiles(page: Page) {
+  return page.getByRole('button', { name: /^Photo from/ });
+}
+
+export async function selectPhotosTab(page: Page) {
+  await page.getByRole('tab', { name: 'Photos' }).click();
+}
+
+/** Opens the Photos tab of a new well. */
+export async function openPhotosTab(page: Page) {
+  await openApp(page);
+  await loadUrl(page, `/wells/${await insertWell(page)}`);
+  await selectPhotosTab(page);
+}
+
+/** Fills an empty grid with photoCount photos from the camera stand-in. */
+export async function takePhotos(page: Page, photoCount: number) {
+  for (let count = 1; count <= photoCount; count++) {
+    await pressButton(page, 'Take photo');
+    await expect(getPhotoTiles(page)).toHaveCount(count);
+  }
+}
