@@ -10,6 +10,7 @@ const UNCOMPILED_PACKAGES = [
   '@shopify/flash-list',
   'd3-',
   'expo',
+  'gifted-charts-core',
   'internmap',
   'lucide-react-native',
   'react-native',
@@ -27,6 +28,7 @@ function createProject(platform) {
     // The preset's pattern omits .mjs, the extension of Lucide's icon modules.
     transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.ts'],
   };
 }

@@ -1,0 +1,2 @@
+export { createChartData } from './create-chart-data.ts';
+export type * from './types.ts';
