@@ -5,7 +5,7 @@ import { createExcessGauge, type RuleDescription } from './description.ts';
 const REFERENCES = {
   passport: { label: 'Passport level', phrase: 'in the passport' },
   first_readings: { label: 'Baseline level', phrase: 'in your first readings' },
-  season: { label: 'Usual for the season', phrase: 'in the same season of earlier years' },
+  season: { label: 'Usual for the season', phrase: 'in the same season of the log’s first years' },
 };
 
 const ACTIONS = {
@@ -17,13 +17,17 @@ const ACTIONS = {
 
 function explainDecline(
   { state, reason }: DepletionResult,
-  { reference }: LevelDecline,
+  { reference, levelM, referenceLevelM, warningDeclineM }: LevelDecline,
   declineText: string,
 ): string {
-  if (state === 'ok') return 'The level shows no lasting fall.';
+  if (state === 'ok') {
+    return levelM - referenceLevelM > warningDeclineM
+      ? 'The latest reading is unusually low, but your recent readings together show no lasting fall. Measure again soon.'
+      : 'The level shows no lasting fall.';
+  }
   const comparison = `${declineText} lower than ${REFERENCES[reference].phrase}`;
   if (reason === 'long_term')
-    return `Over your recent readings, the water has typically stood ${comparison}.`;
+    return `Over your recent readings, the water has typically stood ${comparison}. A single reading may differ.`;
   if (reason === 'sudden_drop') return `The water has dropped lately. It is ${comparison}.`;
   if (reason === 'unconfirmed')
     return `One reading is ${comparison}. Measure again on another day to confirm it.`;
@@ -56,7 +60,7 @@ export function describeDepletion(result: DepletionResult, formatter: Formatter)
         value: decline.referenceLevelM,
         quantity: 'length',
       },
-      { label: 'Static level', value: decline.levelM, quantity: 'length' },
+      { label: 'Latest reading', value: decline.levelM, quantity: 'length' },
     ],
   };
   if (result.reason === 'sudden_drop') {

@@ -1,4 +1,4 @@
-import type { Diagnoses, Diagnosis } from '@well/domain/diagnostics';
+import { compareBySeverity, type Diagnoses } from '@well/domain/diagnostics';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { Button } from '../../ui/button.tsx';
 import { Row } from '../../ui/layout.tsx';
@@ -8,9 +8,6 @@ import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/metrics.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { DiagnosisCard } from './diagnosis-card.tsx';
-
-/** The cards that call for action come first. */
-const STATE_ORDER: Diagnosis['state'][] = ['warning', 'watch', 'insufficient_data', 'ok'];
 
 type DiagnosticsTabProps = { wellId: string; diagnoses: Diagnoses; onRerun: () => void };
 
@@ -34,9 +31,7 @@ export function DiagnosticsTab({ wellId, diagnoses, onRerun }: DiagnosticsTabPro
           }}
         />
       </Row>
-      {STATE_ORDER.flatMap((state) =>
-        diagnoses.filter((diagnosis) => diagnosis.state === state),
-      ).map((diagnosis) => (
+      {[...diagnoses].sort(compareBySeverity).map((diagnosis) => (
         <DiagnosisCard key={diagnosis.rule} wellId={wellId} diagnosis={diagnosis} />
       ))}
     </ScrollBody>
