@@ -13,31 +13,42 @@ import { LevelKindControl, ManualEntryButton } from './meter-controls.tsx';
 import { MeterFrame } from './meter-frame.tsx';
 import { TapeCorrectionNotice } from './tape-correction-notice.tsx';
 
+const KIND_HINTS = {
+  static_level: 'Keep the pump off while you measure.',
+  dynamic_level: 'Keep the pump running while you measure.',
+};
+
 type GuidanceViewProps = { meter: MeterController; needsPermission: boolean };
 
 export function GuidanceView({ meter, needsPermission }: GuidanceViewProps) {
   const { control, log } = meter;
-  const airTempC = useWatch({ control, name: 'airTempC' });
+  const [kind, airTempC] = useWatch({ control, name: ['kind', 'airTempC'] });
   return (
     <MeterFrame
       meter={meter}
       footer={
         <>
           <Row wrap gap="sm">
-            <Button
-              grow
-              variant="secondary"
-              icon={Activity}
-              label="Track live"
-              onPress={meter.startTracking}
-            />
+            {!meter.isEmbedded && (
+              <Button
+                grow
+                variant="secondary"
+                icon={Activity}
+                label="Track live"
+                onPress={meter.startTracking}
+              />
+            )}
             <ManualEntryButton meter={meter} />
           </Row>
           <Button label="Measure" onPress={meter.startMeasurement} />
         </>
       }
     >
-      <LevelKindControl meter={meter} />
+      {meter.isEmbedded ? (
+        <Notice tone="info" message={KIND_HINTS[kind]} />
+      ) : (
+        <LevelKindControl meter={meter} />
+      )}
       {needsPermission && (
         <Notice
           tone="info"

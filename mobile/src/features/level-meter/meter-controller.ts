@@ -7,6 +7,11 @@ import type { MeterActions } from './use-meter-session.ts';
 export type MeterController = MeterActions & {
   log: WellLog | undefined;
   control: Control<MeterFormValues>;
+  /**
+   * True when the level fills a field of another form. The kind is then fixed, tracking and water
+   * conditions are hidden, and a low-confidence level is rejected, since a field has no confidence.
+   */
+  isEmbedded?: boolean;
   saveLabel: string;
   saveAction: { isPending: boolean; hasFailed: boolean };
   /** The takenAt of the tracked reading that was saved last. */
@@ -15,4 +20,6 @@ export type MeterController = MeterActions & {
   startTracking: () => void;
   saveReading: (timedReading: TimedReading) => void;
   openManualEntry: () => void;
+  /** Replaces the default action of leaving the screen. */
+  closeMeter?: () => void;
 };

@@ -22,7 +22,10 @@ export function MeterFrame({ meter, title = 'Measure level', footer, children }:
     `Air in well ${formatter.formatShortQuantity(airTempC, 'temperature')}`;
   const subtitle = [meter.log?.well.name, temperatureText].filter(Boolean).join(' · ');
   return (
-    <Screen header={<StackHeader isTask title={title} subtitle={subtitle} />} footer={footer}>
+    <Screen
+      header={<StackHeader isTask title={title} subtitle={subtitle} onClose={meter.closeMeter} />}
+      footer={footer}
+    >
       <ScrollBody>{children}</ScrollBody>
     </Screen>
   );

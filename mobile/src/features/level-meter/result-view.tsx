@@ -6,30 +6,17 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Row } from '../../ui/layout.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { SaveFooter } from '../forms/save-footer.tsx';
 import { CandidatePicker } from './candidate-picker.tsx';
 import { nameCandidateEchoes, orderCandidates } from './candidates.ts';
 import { EchoCard } from './echo-card.tsx';
 import { LevelFigure } from './level-figure.tsx';
+import { LowConfidenceNotice } from './low-confidence-notice.tsx';
 import type { MeterController } from './meter-controller.ts';
 import { LevelKindControl, ManualEntryButton, WaterConditionRows } from './meter-controls.tsx';
 import { MeterFrame } from './meter-frame.tsx';
 import type { FinishedState } from './meter-states.ts';
 import { LevelChangeRow, ReadingQuality, ResultActions } from './result-details.tsx';
-
-const UNCLEAR_ECHO_NOTICE = {
-  tone: 'watch',
-  title: 'Treat this level with caution',
-  message:
-    'The echoes were unclear. Repeat, or check with a tape. You can save it, but diagnoses will not use it.',
-} as const;
-
-const WRONG_ECHO_NOTICE = {
-  tone: 'warning',
-  title: 'The tape disagrees with this level',
-  message: 'Enter the tape reading by hand. If you save this level, diagnoses will not use it.',
-} as const;
 
 type ResultViewProps = {
   meter: MeterController;
@@ -48,6 +35,7 @@ export function ResultView({ meter, state, estimate }: ResultViewProps) {
   const selected = isAmbiguous ? estimate.candidates[candidateIndex] : estimate;
   const isContradicted = selected !== undefined && selected.levelM === contradictedLevelM;
   const reading = isContradicted ? { ...selected, confidence: 'low' as const } : selected;
+  const canSave = reading !== undefined && !(meter.isEmbedded && reading.confidence === 'low');
   const quality = reading && (
     <ReadingQuality
       reading={reading}
@@ -73,12 +61,12 @@ export function ResultView({ meter, state, estimate }: ResultViewProps) {
           <SaveFooter
             label={meter.saveLabel}
             action={meter.saveAction}
-            onPress={reading && (() => meter.saveReading({ reading, takenAt }))}
+            onPress={canSave ? () => meter.saveReading({ reading, takenAt }) : undefined}
           />
         </>
       }
     >
-      <LevelKindControl meter={meter} />
+      {!meter.isEmbedded && <LevelKindControl meter={meter} />}
       {isAmbiguous ? (
         <>
           <CandidatePicker
@@ -92,17 +80,19 @@ export function ResultView({ meter, state, estimate }: ResultViewProps) {
         <LevelFigure levelM={estimate.levelM}>{quality}</LevelFigure>
       )}
       {reading?.confidence === 'low' && (
-        <Notice {...(isContradicted ? WRONG_ECHO_NOTICE : UNCLEAR_ECHO_NOTICE)} />
+        <LowConfidenceNotice isContradicted={isContradicted} canSave={canSave} />
       )}
       <EchoCard
         trace={estimate.trace}
         echoes={nameCandidateEchoes(estimate, candidates)}
         chirpLevelsM={reading?.chirpLevelsM ?? []}
       />
-      <Card isList>
-        {previous && reading && <LevelChangeRow levelM={reading.levelM} previous={previous} />}
-        <WaterConditionRows meter={meter} />
-      </Card>
+      {!meter.isEmbedded && (
+        <Card isList>
+          {previous && reading && <LevelChangeRow levelM={reading.levelM} previous={previous} />}
+          <WaterConditionRows meter={meter} />
+        </Card>
+      )}
       <ResultActions
         meter={meter}
         state={state}

@@ -1,0 +1,1 @@
+export { YieldCalculatorScreen as default } from '../../features/yield-calculator/yield-calculator-screen.tsx';
