@@ -339,3 +339,9 @@ describe('without a well', () => {
     ).toBeOnTheScreen();
   });
 });
+
+it('requires the width of a shallow well without a stored diameter', async () => {
+  await startMeasurement({ well: { totalDepthM: 12 } });
+
+  expect(await screen.findByText('Enter about how wide the well is.')).toBeOnTheScreen();
+});

@@ -23,6 +23,10 @@
         display: flex;
         height: 100%;
       }
+      /* Gesture Handler's web build ignores touchAction, so a chart would block touch scrolling. */
+      div:has(> [role='img']) {
+        touch-action: pan-y !important;
+      }
     </style>
   </head>
   <body>

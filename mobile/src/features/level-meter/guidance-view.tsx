@@ -3,7 +3,6 @@ import Activity from 'lucide-react-native/icons/activity';
 import Mic from 'lucide-react-native/icons/mic';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../ui/button.tsx';
-import { FieldRow } from '../../ui/field.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { FormNumberField } from '../forms/form-number-field.tsx';
@@ -12,6 +11,7 @@ import type { MeterController } from './meter-controller.ts';
 import { LevelKindControl, ManualEntryButton } from './meter-controls.tsx';
 import { MeterFrame } from './meter-frame.tsx';
 import { TapeCorrectionNotice } from './tape-correction-notice.tsx';
+import { WellSizeFields } from './well-size-fields.tsx';
 
 const KIND_HINTS = {
   static_level: 'Keep the pump off while you measure.',
@@ -56,27 +56,7 @@ export function GuidanceView({ meter, needsPermission }: GuidanceViewProps) {
           message="Your phone will ask for the microphone, to hear the echoes. The sound stays on this phone."
         />
       )}
-      {!log && (
-        <FieldRow>
-          <FormNumberField
-            control={control}
-            name="totalDepthM"
-            label="Approximate depth"
-            quantity="length"
-            range={LIMITS.totalDepthM}
-            requiredMessage="Enter about how deep the well is."
-            hint="If unsure, guess deeper"
-          />
-          <FormNumberField
-            control={control}
-            name="casingDiameterMm"
-            label="Casing diameter"
-            quantity="diameter"
-            range={LIMITS.casingDiameterMm}
-            hint="Optional, but needed for a wide dug well"
-          />
-        </FieldRow>
-      )}
+      <WellSizeFields meter={meter} />
       <FormNumberField
         control={control}
         name="airTempC"

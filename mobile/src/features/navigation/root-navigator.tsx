@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { SnackbarProvider } from '../../ui/snackbar.tsx';
 import { useColors } from '../../ui/theme/use-colors.ts';
+import { usePhotoRecovery } from '../photos/use-photo-recovery.ts';
 import { usePreferences } from '../preferences/preferences-provider.tsx';
 
 function useStackOptions() {
@@ -25,5 +26,6 @@ export function RootNavigator() {
 }
 
 export function MainNavigator() {
+  usePhotoRecovery();
   return <Stack screenOptions={useStackOptions()} />;
 }

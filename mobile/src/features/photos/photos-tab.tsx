@@ -9,13 +9,11 @@ import type { WellLog } from '../wells/well-loader.tsx';
 import { AddPhotoControls } from './add-photo-controls.tsx';
 import { PhotoImportStatus } from './photo-import-status.tsx';
 import { PhotoTile } from './photo-tile.tsx';
-import { usePhotoRecovery } from './use-photo-recovery.ts';
 import { usePhotos } from './use-photos.ts';
 
 export function PhotosTab({ log }: { log: WellLog }) {
   const wellId = log.well.id;
   const query = usePhotos(wellId);
-  usePhotoRecovery();
 
   if (query.status !== 'ready') return <QueryFallback query={query} />;
   return (
