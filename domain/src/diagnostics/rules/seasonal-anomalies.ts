@@ -1,3 +1,4 @@
+import { bisector, range } from 'd3-array';
 import { daysInYear } from 'date-fns/constants';
 import { median } from 'simple-statistics';
 import type { DailyLevel, RuleContext } from '../context.ts';
@@ -5,7 +6,7 @@ import type { DailyLevel, RuleContext } from '../context.ts';
 /** Later years are no reference, or a slow decline would become the new normal. */
 const REFERENCE_PERIOD_DAYS = 3 * daysInYear;
 const SEASON_HALF_WIDTH_DAYS = 45;
-const MIN_REFERENCE_AGE_DAYS = 320;
+const MIN_LOG_DURATION_DAYS = 320;
 const RECENT_PERIOD_DAYS = 365;
 const EXTENDED_PERIOD_DAYS = 730;
 const MIN_ANOMALY_COUNT = 3;
@@ -14,18 +15,18 @@ const MIN_DATE_COUNT = 6;
 /** anomalyM is positive when the level is deeper than its reference. */
 export type Anomaly = DailyLevel & { anomalyM: number; referenceLevelM: number };
 
-function isSameSeasonOfEarlierYear(ageDays: number): boolean {
-  const anniversaryAgeDays = Math.round(Math.round(ageDays / daysInYear) * daysInYear);
-  return (
-    ageDays >= MIN_REFERENCE_AGE_DAYS &&
-    Math.abs(ageDays - anniversaryAgeDays) <= SEASON_HALF_WIDTH_DAYS
-  );
-}
+const dayBisector = bisector((level: DailyLevel) => level.dayIndex);
 
+/** Returns the median of the early levels near each earlier anniversary of the level. */
 function findReferenceLevelM(level: DailyLevel, earlyLevels: DailyLevel[]): number | undefined {
-  const references = earlyLevels.filter(({ dayIndex }) =>
-    isSameSeasonOfEarlierYear(level.dayIndex - dayIndex),
-  );
+  const ageDays = level.dayIndex - (earlyLevels[0]?.dayIndex ?? level.dayIndex);
+  const references = range(1, ageDays / daysInYear + 1).flatMap((yearCount) => {
+    const anniversaryIndex = level.dayIndex - Math.round(yearCount * daysInYear);
+    return earlyLevels.slice(
+      dayBisector.left(earlyLevels, anniversaryIndex - SEASON_HALF_WIDTH_DAYS),
+      dayBisector.right(earlyLevels, anniversaryIndex + SEASON_HALF_WIDTH_DAYS),
+    );
+  });
   return references.length > 0 ? median(references.map(({ levelM }) => levelM)) : undefined;
 }
 
@@ -33,7 +34,7 @@ function findReferenceLevelM(level: DailyLevel, earlyLevels: DailyLevel[]): numb
 export function listRecentAnomalies({ well, dailyLevels }: RuleContext): Anomaly[] {
   const firstDayIndex = dailyLevels[0]?.dayIndex ?? 0;
   const lastDayIndex = dailyLevels.at(-1)?.dayIndex ?? 0;
-  if (dailyLevels.length < MIN_DATE_COUNT || lastDayIndex - firstDayIndex < MIN_REFERENCE_AGE_DAYS)
+  if (dailyLevels.length < MIN_DATE_COUNT || lastDayIndex - firstDayIndex < MIN_LOG_DURATION_DAYS)
     return [];
 
   const earlyLevels = dailyLevels.filter(
