@@ -1,0 +1,2 @@
+export * from './compare-versions.ts';
+export * from './protocol.ts';
