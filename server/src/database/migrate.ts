@@ -1,11 +1,15 @@
 import type { Kysely } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import { createMetadata } from './migrations/0001-create-metadata.ts';
+import { createAccounts } from './migrations/0002-create-accounts.ts';
+import { createRecords } from './migrations/0003-create-records.ts';
 import type { DatabaseSchema } from './schema.ts';
 
 /** Applied in key order. A released migration is never edited or renamed. */
 const MIGRATIONS: Record<string, Migration> = {
   '0001-create-metadata': { up: createMetadata },
+  '0002-create-accounts': { up: createAccounts },
+  '0003-create-records': { up: createRecords },
 };
 
 export async function migrateDatabase(database: Kysely<DatabaseSchema>): Promise<void> {

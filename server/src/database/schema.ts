@@ -1,5 +1,9 @@
+import type { AccountTables } from '../accounts/tables.ts';
+import type { SyncTables } from '../sync/tables.ts';
+
 /** The tables as they are after the last migration. */
-export type DatabaseSchema = {
-  /** Holds one row. epoch is a random identifier of this database's history. */
-  metadata: { epoch: string };
-};
+export type DatabaseSchema = AccountTables &
+  SyncTables & {
+    /** Holds one row. epoch is a random identifier of this database's history. */
+    metadata: { epoch: string };
+  };
