@@ -3,6 +3,7 @@ import type { Range } from './limits.ts';
 import { isIsoDate, isIsoTimestamp } from './timestamps.ts';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const UTC_MILLISECONDS_PATTERN = /\.\d{3}Z$/;
 
 export const idSchema = string().required().matches(UUID_PATTERN, '${path} must be a UUID');
 
@@ -36,7 +37,9 @@ export type RecordContent<StoredRecord> = Omit<StoredRecord, keyof RecordMetadat
 
 export const recordMetadataFields = {
   id: idSchema,
-  updatedAt: timestampSchema.required(),
+  updatedAt: timestampSchema
+    .required()
+    .matches(UTC_MILLISECONDS_PATTERN, '${path} must be in UTC with milliseconds'),
   writeId: idSchema,
   deleted: boolean().required(),
 };

@@ -1,4 +1,4 @@
-export type { RecordContent, RecordMetadata } from './field-schemas.ts';
+export { idSchema, type RecordContent, type RecordMetadata } from './field-schemas.ts';
 export * from './limits.ts';
 export * from './measurement.ts';
 export * from './photo.ts';

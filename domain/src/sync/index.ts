@@ -1,2 +1,3 @@
 export * from './compare-versions.ts';
 export * from './protocol.ts';
+export * from './setting-record.ts';
