@@ -1,5 +1,5 @@
 import { MAX_PHOTO_SIDE_PX, PHOTO_JPEG_QUALITY } from '@well/domain/records';
-import type { PhotoFileStore } from '../../mobile/src/platform/services.ts';
+import type { PhotoDirectory, PhotoFileStore } from '../../mobile/src/platform/photos/types.ts';
 
 const PATH_PREFIX = '/photos/';
 
@@ -16,10 +16,10 @@ async function encodeJpeg(sourceUri: string): Promise<Blob> {
   return canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_JPEG_QUALITY });
 }
 
-/** Keeps the files in the browser's Cache Storage, which persists across reloads. */
-export function createBrowserPhotoFileStore(): PhotoFileStore {
+function getDirectory(userId = 'guest'): PhotoDirectory {
+  const cacheName = `photos-${userId}`;
   const objectUrls = new Map<string, string>();
-  const openCache = () => caches.open('photos');
+  const openCache = () => caches.open(cacheName);
   return {
     async importImage(photoId, sourceUri) {
       const cache = await openCache();
@@ -33,6 +33,17 @@ export function createBrowserPhotoFileStore(): PhotoFileStore {
         objectUrls.set(photoId, URL.createObjectURL(await response.blob()));
       return objectUrls.get(photoId);
     },
+    async readBytes(photoId) {
+      const cache = await openCache();
+      const response = await cache.match(PATH_PREFIX + photoId);
+      if (response === undefined) throw new Error(`No file has photoId ${photoId}`);
+      return new Uint8Array(await response.arrayBuffer());
+    },
+    async writeBytes(photoId, bytes) {
+      const cache = await openCache();
+      const headers = { 'Content-Type': 'image/jpeg' };
+      await cache.put(PATH_PREFIX + photoId, new Response(bytes, { headers }));
+    },
     async listPhotoIds() {
       const cache = await openCache();
       return (await cache.keys()).map(({ url }) => new URL(url).pathname.slice(PATH_PREFIX.length));
@@ -41,5 +52,13 @@ export function createBrowserPhotoFileStore(): PhotoFileStore {
       const cache = await openCache();
       await cache.delete(PATH_PREFIX + photoId);
     },
+    async deleteAllFiles() {
+      await caches.delete(cacheName);
+    },
   };
+}
+
+/** Keeps the files in the browser's Cache Storage, which persists across reloads. */
+export function createBrowserPhotoFileStore(): PhotoFileStore {
+  return { getDirectory };
 }

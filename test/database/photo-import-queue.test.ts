@@ -23,9 +23,7 @@ function getStoredPhotos() {
 }
 
 function failNextFileWrite() {
-  vi.spyOn(testContext.services.photoFiles, 'importImage').mockRejectedValueOnce(
-    new Error('ENOSPC'),
-  );
+  vi.spyOn(database.replica.photoFiles, 'importImage').mockRejectedValueOnce(new Error('ENOSPC'));
 }
 
 it('stores no record when the file write fails', async () => {
@@ -42,7 +40,9 @@ it('continues with the next image after a failure', async () => {
   await database.photoImports.addImages(wellId, [FIRST_IMAGE, SECOND_IMAGE]);
 
   const [photo] = await getStoredPhotos();
-  expect(await testContext.services.photoFiles.findUri(photo!.id)).toBe(SECOND_IMAGE.uri);
+  expect(await testContext.services.photoFiles.getDirectory().findUri(photo!.id)).toBe(
+    SECOND_IMAGE.uri,
+  );
 });
 
 it('stores each image once after two concurrent retries', async () => {

@@ -106,7 +106,7 @@ it('logs an interrupted purge and completes it after the next start', async () =
 });
 
 describe('photo files', () => {
-  const listPhotoIds = () => testContext.services.photoFiles.listPhotoIds();
+  const listPhotoIds = () => testContext.services.photoFiles.getDirectory().listPhotoIds();
 
   async function importPhoto(): Promise<string> {
     await database.photoImports.addImages(well.id, [{ uri: 'file:///cache/image.jpg' }]);
@@ -140,7 +140,7 @@ describe('photo files', () => {
   it('erases only the file that has no record', async () => {
     const photoId = await importPhoto();
     const { photoFiles, generateId } = testContext.services;
-    await photoFiles.importImage(generateId(), 'file:///cache/orphan.jpg');
+    await photoFiles.getDirectory().importImage(generateId(), 'file:///cache/orphan.jpg');
 
     await runPurge(0);
 

@@ -69,7 +69,7 @@ describe('adding photos', () => {
 
   it('shows the number of pending photos', async () => {
     const { promise, resolve } = Promise.withResolvers<undefined>();
-    const photoFiles = { ...createMemoryPhotoFileStore(), importImage: () => promise };
+    const photoFiles = createMemoryPhotoFileStore({ importImage: () => promise });
     await renderPhotosTab({ ...LIBRARY_OPTIONS, services: { photoFiles } });
 
     await pressButton('From library');
@@ -189,7 +189,7 @@ describe('viewer', () => {
   });
 
   it('explains a missing file', async () => {
-    const photoFiles = { ...createMemoryPhotoFileStore(), findUri: async () => undefined };
+    const photoFiles = createMemoryPhotoFileStore({ findUri: async () => undefined });
 
     await renderViewer({ services: { photoFiles } });
 

@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { openDatabase, type DatabaseServices } from '../../mobile/src/database/open-database.ts';
+import { getDatabaseName } from '../../mobile/src/database/rx-database.ts';
 import type { SqliteDriver } from '../../mobile/src/database/sqlite/driver.ts';
 import { createSqliteStorage } from '../../mobile/src/database/sqlite/storage.ts';
 import type { Database } from '../../mobile/src/database/types.ts';
@@ -15,17 +16,17 @@ type StatementHook = (sql: string, parameters: string[]) => void;
 
 export type DatabaseTestContext = ReturnType<typeof createDatabaseTestContext>;
 
-/** Provides the database's services on a temporary SQLite file, for vitest and jest. */
+/** Provides the database's services on temporary SQLite files, for vitest and jest. */
 export function createDatabaseTestContext() {
   const directory = mkdtempSync(join(tmpdir(), 'well-database-'));
-  const filePath = join(directory, 'test.sqlite');
+  const getFilePath = (databaseName: string) => join(directory, `${databaseName}.sqlite`);
   const loggedErrors: unknown[] = [];
   let currentTime = new Date('2026-06-15T12:00:00.000Z');
   let statementHook: StatementHook | undefined;
   let database: Database | undefined;
 
-  function openDriver(): SqliteDriver {
-    const driver = openNodeSqliteDriver(filePath);
+  function openDriver(databaseName: string): SqliteDriver {
+    const driver = openNodeSqliteDriver(getFilePath(databaseName));
     return {
       async runStatement(sql, parameters) {
         statementHook?.(sql, parameters);
@@ -53,7 +54,9 @@ export function createDatabaseTestContext() {
 
   return {
     services,
-    filePath,
+    directory,
+    /** The guest's database file. */
+    filePath: getFilePath(getDatabaseName()),
     loggedErrors,
     setCurrentTime(time: Date | string | number) {
       currentTime = new Date(time);
@@ -71,9 +74,9 @@ export function createDatabaseTestContext() {
       statementHook = undefined;
     },
     /** Closes the previous database first, so a second call simulates a restart. */
-    async openDatabase(): Promise<Database> {
+    async openDatabase(userId?: string): Promise<Database> {
       await database?.close();
-      database = await openDatabase(services);
+      database = await openDatabase(services, userId);
       return database;
     },
     async dispose() {

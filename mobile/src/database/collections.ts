@@ -1,11 +1,12 @@
 import type { Measurement, Photo, RecordMetadata, ServiceEvent, Well } from '@well/domain/records';
+import { COLLECTION_NAMES, type CollectionName, type SettingRecord } from '@well/domain/sync';
 import type { MigrationStrategies, RxCollection, RxDatabase } from 'rxdb';
 import { createDocumentStore, type DocumentStore } from './document-store.ts';
 import { migrateCollection } from './migration.ts';
 import {
   RECORD_SCHEMA,
-  SETTINGS_SCHEMA,
   SUMMARY_SCHEMA,
+  SYNC_PROGRESS_SCHEMA,
   type DocumentSchema,
   type RecordDocument,
 } from './schemas.ts';
@@ -13,6 +14,11 @@ import {
 export type RecordStore<StoredRecord extends RecordMetadata> = DocumentStore<
   RecordDocument<StoredRecord>
 >;
+
+/** The collections whose records belong to a well. */
+export const WELL_RECORD_COLLECTIONS = COLLECTION_NAMES.filter(
+  (name) => name !== 'wells' && name !== 'settings',
+);
 
 export type Stores = Awaited<ReturnType<typeof openStores>>;
 
@@ -35,17 +41,31 @@ export async function openStore<Document>(
   return createDocumentStore(collection);
 }
 
+export function openRecordStore<StoredRecord extends RecordMetadata>(
+  rxDatabase: RxDatabase,
+  name: CollectionName,
+): Promise<RecordStore<StoredRecord>> {
+  return openStore<RecordDocument<StoredRecord>>(rxDatabase, name, RECORD_SCHEMA);
+}
+
+/** When WellSummary changes shape, add a strategy that returns null: it drops the cached values. */
+export function openSummaryStore(rxDatabase: RxDatabase) {
+  return openStore(rxDatabase, 'summaries', SUMMARY_SCHEMA);
+}
+
+/** Returns a store without its record type, for code that treats all collections alike. */
+export function getRecordStore(stores: Stores, name: CollectionName): RecordStore<RecordMetadata> {
+  return stores[name] as unknown as RecordStore<RecordMetadata>;
+}
+
 export async function openStores(rxDatabase: RxDatabase) {
-  function openRecordStore<StoredRecord extends RecordMetadata>(name: string) {
-    return openStore<RecordDocument<StoredRecord>>(rxDatabase, name, RECORD_SCHEMA);
-  }
   return {
-    wells: await openRecordStore<Well>('wells'),
-    measurements: await openRecordStore<Measurement>('measurements'),
-    serviceEvents: await openRecordStore<ServiceEvent>('serviceEvents'),
-    photos: await openRecordStore<Photo>('photos'),
-    // When WellSummary changes shape, add a strategy that returns null: it drops the cached values.
-    summaries: await openStore(rxDatabase, 'summaries', SUMMARY_SCHEMA),
-    settings: await openStore(rxDatabase, 'settings', SETTINGS_SCHEMA),
+    wells: await openRecordStore<Well>(rxDatabase, 'wells'),
+    measurements: await openRecordStore<Measurement>(rxDatabase, 'measurements'),
+    serviceEvents: await openRecordStore<ServiceEvent>(rxDatabase, 'serviceEvents'),
+    photos: await openRecordStore<Photo>(rxDatabase, 'photos'),
+    settings: await openRecordStore<SettingRecord>(rxDatabase, 'settings'),
+    summaries: await openSummaryStore(rxDatabase),
+    syncProgress: await openStore(rxDatabase, 'syncProgress', SYNC_PROGRESS_SCHEMA),
   };
 }

@@ -1,19 +1,18 @@
-import { createRxDatabase, type RxDatabase } from 'rxdb';
+import type { RxDatabase } from 'rxdb';
 import { connect, exhaustMap, merge, ReplaySubject, takeUntil } from 'rxjs';
 import type { Services } from '../platform/services.ts';
-import { openStores, type Stores } from './collections.ts';
+import { moveGuestData } from './guest-data.ts';
 import { createPhotoImportQueue } from './photo-import-queue.ts';
 import { purgeExpiredRecords, purgeOrphanedPhotoFiles } from './purge.ts';
 import { MEASUREMENT_TYPE, PHOTO_TYPE, SERVICE_EVENT_TYPE } from './record-types.ts';
+import { openReplica, type Replica } from './replica.ts';
 import { createWellRecordRepository, createWellRepository } from './repositories.ts';
+import { openRxDatabase } from './rx-database.ts';
 import { createSettingsRepository } from './settings-repository.ts';
-import { createSummaryCache } from './summary-cache.ts';
 import { pollStaleSummaries } from './summary-refresh.ts';
-import { createTaskQueue } from './task-queue.ts';
 import type { Database } from './types.ts';
 import { observeCachedWellList } from './well-list.ts';
 
-const DATABASE_NAME = 'well-water-diagnostics';
 /** Keeps the purge from competing with the queries of the first screen. */
 const PURGE_DELAY_MS = 5000;
 
@@ -24,20 +23,21 @@ export type DatabaseServices = Pick<
 
 function createDatabase(
   rxDatabase: RxDatabase,
-  stores: Stores,
+  replica: Replica,
   services: DatabaseServices,
+  isGuest: boolean,
 ): Database {
-  const { getCurrentTime, generateId, logError } = services;
-  // Every write runs in this queue, so no read-modify-write sequence interleaves with another.
-  const writeQueue = createTaskQueue();
-  const summaryCache = createSummaryCache(stores, services);
+  const { getCurrentTime, logError } = services;
+  const { stores, writeQueue, summaryCache, photoFiles } = replica;
   const summaryPolling = pollStaleSummaries(summaryCache, writeQueue, logError);
-  const context = { getCurrentTime, generateId, writeQueue, summaryCache, wellStore: stores.wells };
+  const context = { ...replica, wellStore: stores.wells };
   const photos = createWellRecordRepository(stores.photos, PHOTO_TYPE, context);
   const closeSignal = new ReplaySubject<void>(1);
   const purgeTimer = setTimeout(() => {
-    writeQueue.runTask(() => purgeExpiredRecords(stores, getCurrentTime())).catch(logError);
-    writeQueue.runTask(() => purgeOrphanedPhotoFiles(stores, services.photoFiles)).catch(logError);
+    if (isGuest) {
+      writeQueue.runTask(() => purgeExpiredRecords(stores, getCurrentTime())).catch(logError);
+    }
+    writeQueue.runTask(() => purgeOrphanedPhotoFiles(stores, photoFiles)).catch(logError);
   }, PURGE_DELAY_MS);
 
   return {
@@ -45,8 +45,10 @@ function createDatabase(
     measurements: createWellRecordRepository(stores.measurements, MEASUREMENT_TYPE, context),
     serviceEvents: createWellRecordRepository(stores.serviceEvents, SERVICE_EVENT_TYPE, context),
     photos,
-    photoImports: createPhotoImportQueue(photos, services),
-    settings: createSettingsRepository(stores.settings, writeQueue),
+    photoImports: createPhotoImportQueue(photos, photoFiles, services),
+    photoFiles,
+    replica,
+    settings: createSettingsRepository(replica),
     observeWellList: () =>
       observeCachedWellList(stores, summaryCache).pipe(
         // Polling starts at the first emission, so it never delays that emission.
@@ -61,19 +63,23 @@ function createDatabase(
   };
 }
 
-export async function openDatabase(services: DatabaseServices): Promise<Database> {
-  const rxDatabase = await createRxDatabase({
-    name: DATABASE_NAME,
-    storage: services.storage,
-    hashFunction: services.hashFunction,
-    multiInstance: false,
-    // A remounted root component can open the database before the previous instance has closed.
-    closeDuplicates: true,
-  });
+/** Opens the guest's database, or that of userId after moving the guest's data into it. */
+export async function openDatabase(services: DatabaseServices, userId?: string): Promise<Database> {
+  const isGuest = userId === undefined;
+  // Opened first: it closes a guest instance that still counts toward RxDB's collection limit.
+  const guestDatabase = isGuest ? undefined : await openRxDatabase(services);
+  let rxDatabase: RxDatabase | undefined;
   try {
-    return createDatabase(rxDatabase, await openStores(rxDatabase), services);
+    rxDatabase = await openRxDatabase(services, userId);
+    const replica = await openReplica(rxDatabase, services, userId);
+    if (guestDatabase) {
+      await moveGuestData(guestDatabase, services.photoFiles.getDirectory(), replica);
+    }
+    return createDatabase(rxDatabase, replica, services, isGuest);
   } catch (error) {
-    await rxDatabase.close();
+    await rxDatabase?.close();
     throw error;
+  } finally {
+    await guestDatabase?.close();
   }
 }

@@ -1,5 +1,6 @@
 import { formatLocalTimestamp, type Photo } from '@well/domain/records';
 import { BehaviorSubject, map, type Observable } from 'rxjs';
+import type { PhotoDirectory } from '../platform/photos/types.ts';
 import type { PickedImage, Services } from '../platform/services.ts';
 import type { RecordWriter } from './types.ts';
 
@@ -18,11 +19,8 @@ export type PhotoImportQueue = {
 
 export function createPhotoImportQueue(
   photos: RecordWriter<Photo>,
-  {
-    photoFiles,
-    getCurrentTime,
-    logError,
-  }: Pick<Services, 'photoFiles' | 'getCurrentTime' | 'logError'>,
+  photoFiles: PhotoDirectory,
+  { getCurrentTime, logError }: Pick<Services, 'getCurrentTime' | 'logError'>,
 ): PhotoImportQueue {
   const queue = new BehaviorSubject<PhotoImport[]>([]);
 

@@ -1,7 +1,13 @@
 import type { RecordMetadata } from '@well/domain/records';
 import { millisecondsInDay } from 'date-fns/constants';
-import type { PhotoFileStore } from '../platform/services.ts';
-import type { RecordStore, Stores } from './collections.ts';
+import type { PhotoDirectory } from '../platform/photos/types.ts';
+import {
+  getRecordStore,
+  WELL_RECORD_COLLECTIONS,
+  type RecordStore,
+  type Stores,
+} from './collections.ts';
+import { findDocumentsByWell } from './record-queries.ts';
 
 const RETENTION_MS = 30 * millisecondsInDay;
 
@@ -14,33 +20,30 @@ async function findExpiredDocuments<StoredRecord extends RecordMetadata>(
   return documents.filter(({ record }) => Date.parse(record.updatedAt) <= cutoffTimeMs);
 }
 
-async function purgeWellRecords<StoredRecord extends RecordMetadata>(
-  store: RecordStore<StoredRecord>,
-  expiredWellIds: string[],
-  cutoffTimeMs: number,
-): Promise<void> {
-  for (const wellId of expiredWellIds) {
-    // Two queries, because the index starts with isDeleted.
-    await store.purgeDocuments([
-      ...(await store.findByFields({ isDeleted: false, wellId })),
-      ...(await store.findByFields({ isDeleted: true, wellId })),
-    ]);
+/** Permanently removes a well with all its records. */
+export async function purgeWell(stores: Stores, wellId: string): Promise<void> {
+  await stores.summaries.purgeDocuments(await stores.summaries.findByIds([wellId]));
+  for (const name of WELL_RECORD_COLLECTIONS) {
+    const store = getRecordStore(stores, name);
+    await store.purgeDocuments(await findDocumentsByWell(store, wellId));
   }
-  await store.purgeDocuments(await findExpiredDocuments(store, cutoffTimeMs));
+  // The well is last, so an interrupted purge leaves no orphan and the next one completes it.
+  await stores.wells.purgeDocuments(await stores.wells.findByIds([wellId]));
 }
 
-/** Permanently removes records deleted at least 30 days ago, and all records of such wells. */
+/**
+ * Permanently removes records deleted at least 30 days ago, and all records of such wells. It is
+ * for the guest only: an account purges what the server has purged, whatever the device clock says.
+ */
 export async function purgeExpiredRecords(stores: Stores, currentTime: Date): Promise<void> {
   const cutoffTimeMs = currentTime.getTime() - RETENTION_MS;
-  const expiredWells = await findExpiredDocuments(stores.wells, cutoffTimeMs);
-  const expiredWellIds = expiredWells.map(({ id }) => id);
-
-  await stores.summaries.purgeDocuments(await stores.summaries.findByIds(expiredWellIds));
-  await purgeWellRecords(stores.measurements, expiredWellIds, cutoffTimeMs);
-  await purgeWellRecords(stores.serviceEvents, expiredWellIds, cutoffTimeMs);
-  await purgeWellRecords(stores.photos, expiredWellIds, cutoffTimeMs);
-  // Wells are last, so an interrupted purge leaves no orphan and the next one completes it.
-  await stores.wells.purgeDocuments(expiredWells);
+  for (const { id } of await findExpiredDocuments(stores.wells, cutoffTimeMs)) {
+    await purgeWell(stores, id);
+  }
+  for (const name of WELL_RECORD_COLLECTIONS) {
+    const store = getRecordStore(stores, name);
+    await store.purgeDocuments(await findExpiredDocuments(store, cutoffTimeMs));
+  }
 }
 
 /**
@@ -49,7 +52,7 @@ export async function purgeExpiredRecords(stores: Stores, currentTime: Date): Pr
  */
 export async function purgeOrphanedPhotoFiles(
   stores: Stores,
-  photoFiles: PhotoFileStore,
+  photoFiles: PhotoDirectory,
 ): Promise<void> {
   const photoIds = await photoFiles.listPhotoIds();
   const recordIds = new Set((await stores.photos.findByIds(photoIds)).map(({ id }) => id));

@@ -13,7 +13,6 @@ import type { Validator } from './validation.ts';
 
 export type RecordType<StoredRecord extends RecordMetadata> = {
   validator: Validator<StoredRecord>;
-  getWellId: (record: StoredRecord) => string;
 };
 
 /** A type whose records belong to a well. */
@@ -24,23 +23,19 @@ export type WellRecordType<StoredRecord extends RecordMetadata> = RecordType<Sto
 
 export const WELL_TYPE: RecordType<Well> = {
   validator: wellSchema,
-  getWellId: ({ id }) => id,
 };
 
 export const MEASUREMENT_TYPE: WellRecordType<Measurement> = {
   validator: measurementSchema,
-  getWellId: ({ wellId }) => wellId,
   getTimestamp: ({ takenAt }) => takenAt,
 };
 
 export const SERVICE_EVENT_TYPE: WellRecordType<ServiceEvent> = {
   validator: serviceEventSchema,
-  getWellId: ({ wellId }) => wellId,
   getTimestamp: ({ occurredAt }) => occurredAt,
 };
 
 export const PHOTO_TYPE: WellRecordType<Photo> = {
   validator: photoSchema,
-  getWellId: ({ wellId }) => wellId,
   getTimestamp: ({ takenAt }) => takenAt,
 };

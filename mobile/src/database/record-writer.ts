@@ -1,7 +1,8 @@
 import type { RecordContent, RecordMetadata, Well } from '@well/domain/records';
 import type { RxDocumentData } from 'rxdb';
-import type { Services } from '../platform/services.ts';
 import type { RecordStore } from './collections.ts';
+import type { RecordClock } from './record-clock.ts';
+import { createRecordDocument } from './record-document.ts';
 import type { RecordType } from './record-types.ts';
 import type { RecordDocument } from './schemas.ts';
 import type { SummaryCache } from './summary-cache.ts';
@@ -9,7 +10,9 @@ import type { TaskQueue } from './task-queue.ts';
 import type { RecordWriter } from './types.ts';
 import { validateFields } from './validation.ts';
 
-export type WriteContext = Pick<Services, 'getCurrentTime' | 'generateId'> & {
+export type WriteContext = {
+  generateId: () => string;
+  recordClock: RecordClock;
   writeQueue: TaskQueue;
   wellStore: RecordStore<Well>;
   summaryCache: SummaryCache;
@@ -17,23 +20,21 @@ export type WriteContext = Pick<Services, 'getCurrentTime' | 'generateId'> & {
 
 export function createRecordWriter<StoredRecord extends RecordMetadata>(
   store: RecordStore<StoredRecord>,
-  { validator, getWellId }: RecordType<StoredRecord>,
-  { getCurrentTime, generateId, writeQueue, wellStore, summaryCache }: WriteContext,
+  { validator }: RecordType<StoredRecord>,
+  { recordClock, generateId, writeQueue, wellStore, summaryCache }: WriteContext,
 ): RecordWriter<StoredRecord> {
   type Document = RecordDocument<StoredRecord>;
 
-  function buildDocument(content: object, deleted: boolean, previous?: StoredRecord): Document {
-    // updatedAt must increase even when the device clock has been set back.
-    const minTimeMs = previous === undefined ? -Infinity : Date.parse(previous.updatedAt) + 1;
+  function buildDocument(content: object, deleted: boolean, previous?: Document): Document {
+    const { version, writeTiming } = recordClock.stampWrite(previous);
     const record = validateFields(validator, {
-      ...previous,
+      ...previous?.record,
       ...content,
+      ...version,
       id: previous?.id ?? generateId(),
-      updatedAt: new Date(Math.max(getCurrentTime().getTime(), minTimeMs)).toISOString(),
-      writeId: generateId(),
       deleted,
     });
-    return { id: record.id, wellId: getWellId(record), isDeleted: deleted, record };
+    return { ...createRecordDocument(record, 'pending', previous), writeTiming };
   }
 
   async function getDocument(id: string): Promise<RxDocumentData<Document>> {
@@ -86,7 +87,7 @@ export function createRecordWriter<StoredRecord extends RecordMetadata>(
   async function updateRecord(id: string, changes: object): Promise<StoredRecord> {
     const previous = await getDocument(id);
     if (previous.isDeleted) throw new Error(`The record with id ${id} is deleted`);
-    const document = buildDocument(changes, false, previous.record);
+    const document = buildDocument(changes, false, previous);
     if (document.wellId !== previous.wellId) {
       throw new Error(`wellId must remain ${previous.wellId}, received ${document.wellId}`);
     }
@@ -98,7 +99,7 @@ export function createRecordWriter<StoredRecord extends RecordMetadata>(
   async function setDeleted(id: string, deleted: boolean): Promise<void> {
     const previous = await getDocument(id);
     if (previous.isDeleted === deleted) return;
-    await replaceDocument(previous, buildDocument({}, deleted, previous.record));
+    await replaceDocument(previous, buildDocument({}, deleted, previous));
   }
 
   return {

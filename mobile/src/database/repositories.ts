@@ -1,6 +1,7 @@
 import { sortByTimestamp, type RecordMetadata, type Well } from '@well/domain/records';
 import { distinctUntilChanged, map, of, switchMap, type Observable } from 'rxjs';
 import type { RecordStore } from './collections.ts';
+import { getWellId } from './record-document.ts';
 import { observeRecord, observeRecordsByWell } from './record-queries.ts';
 import { WELL_TYPE, type WellRecordType } from './record-types.ts';
 import { createRecordWriter, type WriteContext } from './record-writer.ts';
@@ -28,7 +29,7 @@ export function createWellRecordRepository<StoredRecord extends RecordMetadata>(
 
   function observeVisibleRecord(record: StoredRecord | null): Observable<StoredRecord | null> {
     if (record === null) return of(null);
-    return observeWellExists(recordType.getWellId(record)).pipe(
+    return observeWellExists(getWellId(record)).pipe(
       map((wellExists) => (wellExists ? record : null)),
     );
   }

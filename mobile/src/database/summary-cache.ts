@@ -10,6 +10,8 @@ export type SummaryCache = {
   /** Returns the wells whose summary is missing, invalidated or from another local date. */
   findStaleWellIds: () => Promise<string[]>;
   /** Must run in a task of the write queue. */
+  invalidateSummaries: (wellIds: string[]) => Promise<void>;
+  /** Must run in a task of the write queue. */
   refreshSummaries: (wellIds: string[]) => Promise<void>;
   /** Runs a write to the records of wellIds. Must run in a task of the write queue. */
   writeAndRefresh: (wellIds: string[], writeRecords: () => Promise<void>) => Promise<void>;
@@ -42,7 +44,9 @@ export function createSummaryCache(
   async function invalidateSummaries(wellIds: string[]): Promise<void> {
     const documents = await stores.summaries.findByIds(wellIds);
     await stores.summaries.writeDocuments(
-      documents.map((previous) => ({ previous, document: { ...previous, evaluationDate: null } })),
+      documents
+        .filter(({ evaluationDate }) => evaluationDate !== null)
+        .map((previous) => ({ previous, document: { ...previous, evaluationDate: null } })),
     );
   }
 
@@ -68,5 +72,11 @@ export function createSummaryCache(
     await refreshSummaries(uniqueWellIds).catch(logError);
   }
 
-  return { computeSummary, findStaleWellIds, refreshSummaries, writeAndRefresh };
+  return {
+    computeSummary,
+    findStaleWellIds,
+    invalidateSummaries,
+    refreshSummaries,
+    writeAndRefresh,
+  };
 }

@@ -18,22 +18,30 @@ const POLL_INTERVAL_MS = 60_000;
 /** A user's write waits for at most one batch. */
 const BATCH_SIZE = 10;
 
-/** Refreshes stale summaries while subscribed. It never emits, and failures go to logError. */
-export function pollStaleSummaries(
+/** Completes once the summaries that were stale are refreshed. Failures go to logError. */
+export function refreshStaleSummaries(
   { findStaleWellIds, refreshSummaries }: SummaryCache,
   writeQueue: TaskQueue,
   logError: Services['logError'],
-): Observable<never> {
-  function refreshStaleSummaries(): Observable<void> {
-    return from(writeQueue.runTask(findStaleWellIds)).pipe(
-      concatMap((wellIds) => batchArray(wellIds, BATCH_SIZE)),
-      concatMap((batch) => writeQueue.runTask(() => refreshSummaries(batch)).catch(logError)),
-      catchError((error: unknown) => {
-        logError(error);
-        return EMPTY;
-      }),
-    );
-  }
+): Observable<void> {
+  return from(writeQueue.runTask(findStaleWellIds)).pipe(
+    concatMap((wellIds) => batchArray(wellIds, BATCH_SIZE)),
+    concatMap((batch) => writeQueue.runTask(() => refreshSummaries(batch)).catch(logError)),
+    catchError((error: unknown) => {
+      logError(error);
+      return EMPTY;
+    }),
+  );
+}
 
-  return timer(0, POLL_INTERVAL_MS).pipe(exhaustMap(refreshStaleSummaries), ignoreElements());
+/** Refreshes stale summaries while subscribed. It never emits. */
+export function pollStaleSummaries(
+  summaryCache: SummaryCache,
+  writeQueue: TaskQueue,
+  logError: Services['logError'],
+): Observable<never> {
+  return timer(0, POLL_INTERVAL_MS).pipe(
+    exhaustMap(() => refreshStaleSummaries(summaryCache, writeQueue, logError)),
+    ignoreElements(),
+  );
 }

@@ -9,7 +9,9 @@ import type {
 } from '@well/domain/records';
 import type { WellSummary } from '@well/domain/summary';
 import type { Observable } from 'rxjs';
+import type { PhotoFiles } from './photo-files.ts';
 import type { PhotoImportQueue } from './photo-import-queue.ts';
+import type { Replica } from './replica.ts';
 
 /** Each write validates the record, sets its metadata and resolves once it is on disk. */
 export type RecordWriter<StoredRecord extends RecordMetadata> = {
@@ -46,6 +48,9 @@ export type Database = {
   /** A photo is inserted through photoImports, which also stores its file. */
   photos: Omit<WellRecordRepository<Photo>, 'insert' | 'insertMany'>;
   photoImports: PhotoImportQueue;
+  photoFiles: Pick<PhotoFiles, 'findUri' | 'observeUri' | 'readBytes'>;
+  /** For the sync engine only. */
+  replica: Replica;
   settings: {
     observe: () => Observable<Settings>;
     update: (changes: Settings) => Promise<void>;

@@ -1,6 +1,6 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useMemo, useState, type ReactNode } from 'react';
-import { defer } from 'rxjs';
+import { useDatabase } from '../../database/database-context.ts';
 import { useServices } from '../../platform/services-context.ts';
 import type { ImageViewProps } from '../../platform/services.ts';
 import { Icon } from '../../ui/icon.tsx';
@@ -29,10 +29,9 @@ export function PhotoImage({
   fallback = DEFAULT_FALLBACK,
   ...imageProps
 }: PhotoImageProps) {
-  const { photoFiles, ImageView } = useServices();
-  const query = useQuery(
-    useMemo(() => defer(() => photoFiles.findUri(photoId)), [photoFiles, photoId]),
-  );
+  const { ImageView } = useServices();
+  const { photoFiles } = useDatabase();
+  const query = useQuery(useMemo(() => photoFiles.observeUri(photoId), [photoFiles, photoId]));
   // An id instead of a flag, because the grid recycles this component for other photos.
   const [failedPhotoId, setFailedPhotoId] = useState<string>();
 

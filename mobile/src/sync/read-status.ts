@@ -1,0 +1,55 @@
+import { COLLECTION_NAMES } from '@well/domain/sync';
+import type { SyncContext } from './sync-context.ts';
+import type { OrphanedWell, Rejection, SyncStatus } from './types.ts';
+import {
+  countUnsyncedRecords,
+  findDeletedWellIds,
+  findOrphanedWells,
+  findPendingUploads,
+  findUnsyncedDocuments,
+} from './unsynced-records.ts';
+
+export type StoredStatus = Omit<SyncStatus, 'activity'>;
+
+async function describeOrphanedWells(context: SyncContext): Promise<OrphanedWell[]> {
+  const wells = [...(await findOrphanedWells(context)).values()];
+  if (wells.length === 0) return [];
+  const counts = await countUnsyncedRecords(context);
+  // Without a count, the one unsynced record is the well itself.
+  return wells.map(({ id, record }) => ({
+    wellId: id,
+    name: record.name,
+    recordCount: counts.get(id) ?? 1,
+  }));
+}
+
+/** Must run in a task of the write queue, so that all queries see the same state. */
+export async function readStatus(context: SyncContext): Promise<StoredStatus> {
+  const pendingIds = new Set<string>();
+  const rejections: Rejection[] = [];
+  for (const collection of COLLECTION_NAMES) {
+    for (const document of await findUnsyncedDocuments(context, collection)) {
+      const { id, syncState, rejectionMessage: message = '' } = document;
+      const wellId = collection === 'settings' ? undefined : document.wellId;
+      pendingIds.add(id);
+      if (syncState === 'rejected') rejections.push({ collection, id, wellId, message });
+    }
+  }
+
+  const failedUploads = new Map<string, 'quota_exceeded' | 'other'>();
+  const deletedWellIds = await findDeletedWellIds(context);
+  for (const { id, wellId, uploadState } of await findPendingUploads(context)) {
+    if (deletedWellIds.has(wellId)) continue;
+    pendingIds.add(id);
+    if (uploadState === 'quota_exceeded' || uploadState === 'other')
+      failedUploads.set(id, uploadState);
+  }
+
+  return {
+    pendingIds,
+    failedUploads,
+    rejections,
+    orphanedWells: await describeOrphanedWells(context),
+    lastSyncedAt: context.syncProgress.getProgress().lastSyncedAt,
+  };
+}
