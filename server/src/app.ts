@@ -1,9 +1,10 @@
-import { Hono } from 'hono';
+import { Hono, type MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { HTTPException } from 'hono/http-exception';
 import { secureHeaders } from 'hono/secure-headers';
 import { createAccountRoutes } from './accounts/routes.ts';
 import { createAuthRoutes } from './auth/routes.ts';
+import { createDeletionPageRoutes } from './deletion-page/routes.ts';
 import { createHealthRoutes } from './health/routes.ts';
 import { logRequests } from './http/log-requests.ts';
 import { DEFAULT_RATE_LIMITS, limitRate, type RateLimits } from './http/rate-limit.ts';
@@ -14,11 +15,16 @@ import { createSyncRoutes } from './sync/routes.ts';
 /** Applies to /auth and /account. The sync and photo routes set their own limits. */
 const MAX_ACCOUNT_BODY_BYTES = 16 * 1024;
 
-export type AppOptions = { rateLimits?: RateLimits; trustedProxyCount?: number };
+export type AppOptions = {
+  rateLimits?: RateLimits;
+  trustedProxyCount?: number;
+  /** Runs before the limits and the routes. */
+  middleware?: MiddlewareHandler[];
+};
 
 export function createApp(
   services: Services,
-  { rateLimits = DEFAULT_RATE_LIMITS, trustedProxyCount = 0 }: AppOptions = {},
+  { rateLimits = DEFAULT_RATE_LIMITS, trustedProxyCount = 0, middleware = [] }: AppOptions = {},
 ): Hono {
   const limitBody = bodyLimit({
     maxSize: MAX_ACCOUNT_BODY_BYTES,
@@ -26,11 +32,12 @@ export function createApp(
   });
 
   const app = new Hono();
-  app.use(logRequests(services.logger), secureHeaders());
+  app.use(logRequests(services.logger), secureHeaders(), ...middleware);
   app.use(limitRate(rateLimits.all, trustedProxyCount));
-  app.use((context, next) => {
+  app.use(async (context, next) => {
+    await next();
+    // 410 is cacheable by default, and a cached one would wipe the next account on that phone.
     context.header('Cache-Control', 'no-store');
-    return next();
   });
   app.use('/auth/*', limitRate(rateLimits.auth, trustedProxyCount), limitBody);
   app.use('/account/*', limitBody);
@@ -38,6 +45,10 @@ export function createApp(
   app.route('/health', createHealthRoutes(services));
   app.route('/auth', createAuthRoutes(services));
   app.route('/account', createAccountRoutes(services));
+  app.route(
+    '/account/delete',
+    createDeletionPageRoutes(services, rateLimits.deletionPage, trustedProxyCount),
+  );
   app.route('/sync', createSyncRoutes(services));
   app.route('/photos', createPhotoRoutes(services));
 

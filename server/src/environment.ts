@@ -1,23 +1,71 @@
 import { number, object, string } from 'yup';
 
-const PORT_MESSAGE = 'PORT must be an integer from 1 to 65535, received "${originalValue}"';
+const MIN_SECRET_LENGTH = 32;
 
-const environmentSchema = object({
-  DATA_DIRECTORY: string()
-    .trim()
-    .required('DATA_DIRECTORY is missing: set it to the directory for the SQLite file'),
-  PORT: number()
-    .typeError(PORT_MESSAGE)
-    .integer(PORT_MESSAGE)
-    .min(1, PORT_MESSAGE)
-    .max(65_535, PORT_MESSAGE)
-    .default(3000),
+function defineText(description: string) {
+  return string().trim().required(`\${path} is missing: set it to ${description}`);
+}
+
+function defineInteger(min: number, max: number) {
+  const message = `\${path} must be an integer from ${min} to ${max}, received "\${originalValue}"`;
+  return number().typeError(message).integer(message).min(min, message).max(max, message);
+}
+
+function isSmtpUrl(text: string): boolean {
+  return /^smtps?:\/\/[^/]/.test(text) && URL.canParse(text);
+}
+
+const storageSchema = object({
+  DATA_DIRECTORY: defineText('the directory for the SQLite file and the photos'),
+  BACKUP_DIRECTORY: defineText('the directory for backups, on another volume'),
 });
 
-export type ServerConfig = { dataDirectory: string; port: number };
+// No message may quote SESSION_SECRET or SMTP_URL, because the messages are logged.
+const environmentSchema = storageSchema.shape({
+  PORT: defineInteger(1, 65_535).default(3000),
+  TRUSTED_PROXY_COUNT: defineInteger(0, 10).default(0),
+  SESSION_SECRET: defineText('the output of `openssl rand -hex 32`').min(MIN_SECRET_LENGTH),
+  GOOGLE_CLIENT_IDS: defineText('the web and iOS OAuth client ids').matches(
+    /^[\w.-]+(\s*,\s*[\w.-]+)*$/,
+    { message: '${path} must be a comma-separated list of client ids', excludeEmptyString: true },
+  ),
+  SMTP_URL: defineText('a URL such as smtps://user:password@host').test({
+    message: '${path} must be an smtp:// or smtps:// URL',
+    test: (text) => !text || isSmtpUrl(text),
+  }),
+  MAIL_FROM: defineText('the sender address').email(),
+});
+
+export type StorageConfig = { dataDirectory: string; backupDirectory: string };
+
+export type ServerConfig = StorageConfig & {
+  port: number;
+  trustedProxyCount: number;
+  sessionSecret: string;
+};
+
+type ProductionConfig = ServerConfig & {
+  googleClientIds: string[];
+  smtpUrl: string;
+  mailFrom: string;
+};
+
+/** Reads only the variables that a backup or a restore needs. */
+export function parseStorageEnvironment(environment: NodeJS.ProcessEnv): StorageConfig {
+  const variables = storageSchema.validateSync({ ...environment }, { abortEarly: false });
+  return { dataDirectory: variables.DATA_DIRECTORY, backupDirectory: variables.BACKUP_DIRECTORY };
+}
 
 /** Throws a ValidationError whose errors name every missing or invalid variable. */
-export function parseEnvironment(environment: NodeJS.ProcessEnv): ServerConfig {
+export function parseEnvironment(environment: NodeJS.ProcessEnv): ProductionConfig {
   const variables = environmentSchema.validateSync({ ...environment }, { abortEarly: false });
-  return { dataDirectory: variables.DATA_DIRECTORY, port: variables.PORT };
+  return {
+    ...parseStorageEnvironment(environment),
+    port: variables.PORT,
+    trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+    sessionSecret: variables.SESSION_SECRET,
+    googleClientIds: variables.GOOGLE_CLIENT_IDS.split(',').map((clientId) => clientId.trim()),
+    smtpUrl: variables.SMTP_URL,
+    mailFrom: variables.MAIL_FROM,
+  };
 }

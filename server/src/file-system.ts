@@ -1,4 +1,4 @@
-import { open, readdir } from 'node:fs/promises';
+import { copyFile, open, readdir, rename } from 'node:fs/promises';
 
 export function isMissingFileError(error: unknown): boolean {
   return (error as NodeJS.ErrnoException).code === 'ENOENT';
@@ -22,4 +22,12 @@ export async function flushPath(path: string): Promise<void> {
   } finally {
     await handle.close();
   }
+}
+
+/** A crash never leaves a truncated file at targetPath. */
+export async function copyFileAtomically(sourcePath: string, targetPath: string): Promise<void> {
+  const temporaryPath = `${targetPath}.tmp`;
+  await copyFile(sourcePath, temporaryPath);
+  await flushPath(temporaryPath);
+  await rename(temporaryPath, targetPath);
 }

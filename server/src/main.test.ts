@@ -15,20 +15,28 @@ async function findFreePort(): Promise<number> {
 }
 
 async function startServerProcess() {
-  const dataDirectory = await mkdtemp(join(tmpdir(), 'well-server-'));
+  const rootDirectory = await mkdtemp(join(tmpdir(), 'well-server-'));
+  const dataDirectory = join(rootDirectory, 'data');
   const port = await findFreePort();
-  const serverProcess = spawn(process.execPath, [ENTRY_PATH], {
-    env: { DATA_DIRECTORY: dataDirectory, PORT: String(port) },
-  });
+  const env = {
+    DATA_DIRECTORY: dataDirectory,
+    BACKUP_DIRECTORY: join(rootDirectory, 'backups'),
+    PORT: String(port),
+    SESSION_SECRET: 's'.repeat(32),
+    GOOGLE_CLIENT_IDS: 'web-client',
+    SMTP_URL: `smtp://127.0.0.1:${await findFreePort()}`,
+    MAIL_FROM: 'wells@example.com',
+  };
+  const serverProcess = spawn(process.execPath, [ENTRY_PATH], { env });
   const exitEvent = once(serverProcess, 'exit');
   onTestFinished(async () => {
     serverProcess.kill();
     await exitEvent;
-    await rm(dataDirectory, { recursive: true });
+    await rm(rootDirectory, { recursive: true });
   });
   // The first log entry reports that the server is listening.
   await once(serverProcess.stdout, 'data');
-  return { serverProcess, exitEvent, dataDirectory, port };
+  return { serverProcess, exitEvent, dataDirectory, port, env };
 }
 
 describe('the server process', () => {
@@ -48,17 +56,45 @@ describe('the server process', () => {
 
     expect(serverProcess.exitCode).toBe(0);
     // SQLite deletes its -wal and -shm files when the connection closes.
-    expect(await readdir(dataDirectory)).toEqual(['server.sqlite']);
+    expect(await readdir(dataDirectory)).toEqual(['photos', 'server.sqlite']);
+  });
+
+  it("refuses a dev user's ID token", async () => {
+    const { port } = await startServerProcess();
+
+    const response = await fetch(`http://127.0.0.1:${port}/auth/google`, {
+      method: 'POST',
+      body: JSON.stringify({ idToken: 'dev-owner' }),
+    });
+
+    expect(response.status).toBe(401);
+  });
+
+  it('refuses to start without the database of its backups', async () => {
+    const { serverProcess, exitEvent, dataDirectory, env } = await startServerProcess();
+    serverProcess.kill();
+    await exitEvent;
+    await rm(dataDirectory, { recursive: true });
+
+    const { status, stdout } = spawnSync(process.execPath, [ENTRY_PATH], {
+      env,
+      encoding: 'utf8',
+      timeout: 30_000,
+    });
+
+    expect(status).toBe(1);
+    expect(stdout).toContain('holds backups');
   });
 
   it('exits with status 1 and names every invalid variable', () => {
     const { status, stdout } = spawnSync(process.execPath, [ENTRY_PATH], {
-      env: { PORT: 'http' },
+      env: { PORT: 'http', SESSION_SECRET: 'secret-value', SMTP_URL: 'secret-value' },
       encoding: 'utf8',
     });
 
     expect(status).toBe(1);
     expect(stdout).toContain('DATA_DIRECTORY is missing');
     expect(stdout).toContain('PORT must be an integer');
+    expect(stdout).not.toContain('secret-value');
   });
 });

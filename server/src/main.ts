@@ -1,18 +1,14 @@
-import { pino } from 'pino';
-import { ValidationError } from 'yup';
+import { createGoogleVerifier } from './auth/google-verifier.ts';
+import { runCommand } from './commands/run-command.ts';
 import { parseEnvironment } from './environment.ts';
+import { createSmtpMailer } from './mail/smtp-mailer.ts';
 import { runServer } from './run-server.ts';
 
-const logger = pino();
-
-try {
-  await runServer(parseEnvironment(process.env), logger);
-} catch (error) {
-  if (error instanceof ValidationError) {
-    // Only the messages are logged: error.value holds the whole environment, including secrets.
-    logger.fatal(`Invalid environment: ${error.errors.join('; ')}`);
-  } else {
-    logger.fatal({ err: error }, 'Server failed');
-  }
-  process.exitCode = 1;
-}
+await runCommand(async (logger) => {
+  const config = parseEnvironment(process.env);
+  await runServer(config, {
+    logger,
+    verifyIdToken: createGoogleVerifier(config.googleClientIds),
+    mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+  });
+});

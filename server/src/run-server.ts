@@ -1,14 +1,20 @@
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { createServer, type Server } from 'node:http';
-import { join } from 'node:path';
 import { getRequestListener } from '@hono/node-server';
-import type { Logger } from 'pino';
-import { createApp } from './app.ts';
+import { createApp, type AppOptions } from './app.ts';
+import { listBackupNames } from './backups/backup-names.ts';
+import { getDataPaths } from './data-paths.ts';
 import { openDatabase } from './database/open-database.ts';
 import type { ServerConfig } from './environment.ts';
+import { createJobs } from './jobs.ts';
+import { scheduleJob } from './scheduler.ts';
+import type { Services } from './services.ts';
 
-const DATABASE_FILE_NAME = 'server.sqlite';
+type ServerDependencies = Pick<Services, 'logger' | 'verifyIdToken' | 'mailer'> &
+  Pick<AppOptions, 'middleware' | 'rateLimits'>;
+
 /** Less than the 10 s after which Docker sends SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 8000;
 
@@ -26,16 +32,46 @@ async function closeServer(server: Server): Promise<void> {
   clearTimeout(timeoutId);
 }
 
-/** Serves until SIGINT or SIGTERM, then completes the active requests and closes the database. */
-export async function runServer(config: ServerConfig, logger: Logger): Promise<void> {
-  await mkdir(config.dataDirectory, { recursive: true });
-  await using database = await openDatabase(join(config.dataDirectory, DATABASE_FILE_NAME));
+/** An empty database would give every user a new id, and its backups would replace the real ones. */
+async function assertDatabaseNotLost(databasePath: string, backupDirectory: string): Promise<void> {
+  if (existsSync(databasePath) || (await listBackupNames(backupDirectory)).length === 0) return;
+  throw new Error(
+    `${databasePath} is missing, but ${backupDirectory} holds backups: check DATA_DIRECTORY or run "npm run restore"`,
+  );
+}
 
-  const handleRequest = getRequestListener(createApp({ database, logger }).fetch);
+/** Serves until SIGINT or SIGTERM, then completes the active requests and jobs. */
+export async function runServer(
+  config: ServerConfig,
+  dependencies: ServerDependencies,
+): Promise<void> {
+  const { backupDirectory, sessionSecret, trustedProxyCount } = config;
+  const { logger, verifyIdToken, mailer, ...appOptions } = dependencies;
+  const { databasePath, photoDirectory } = getDataPaths(config.dataDirectory);
+  await assertDatabaseNotLost(databasePath, backupDirectory);
+  await mkdir(photoDirectory, { recursive: true, mode: 0o700 });
+  await mkdir(backupDirectory, { recursive: true, mode: 0o700 });
+  await using database = await openDatabase(databasePath);
+  const services: Services = {
+    database,
+    logger,
+    getCurrentTime: () => new Date(),
+    photoDirectory,
+    backupDirectory,
+    sessionSecret,
+    verifyIdToken,
+    mailer,
+  };
+
+  const app = createApp(services, { ...appOptions, trustedProxyCount });
+  const handleRequest = getRequestListener(app.fetch);
   const server = createServer((request, response) => void handleRequest(request, response));
   const shutdownSignal = waitForShutdownSignal();
   await once(server.listen(config.port), 'listening');
   logger.info(`Listening on http://localhost:${config.port}`);
+
+  await using scheduledJobs = new AsyncDisposableStack();
+  for (const job of createJobs(services, config)) scheduledJobs.use(scheduleJob(job, logger));
 
   logger.info({ signal: await shutdownSignal }, 'Shutting down');
   await closeServer(server);

@@ -29,7 +29,7 @@ function deleteUserRows(services: DeletionServices, userId: string): Promise<voi
   });
 }
 
-export async function listDeletedUserIds(database: Database): Promise<string[]> {
+async function listDeletedUserIds(database: Database): Promise<string[]> {
   const rows = await database.selectFrom('deletedUsers').select('id').execute();
   return rows.map(({ id }) => id);
 }
@@ -46,7 +46,12 @@ export async function deleteAccount(services: DeletionServices, userId: string):
 export async function completeDeletions(services: DeletionServices): Promise<void> {
   const deletedUserIds = new Set(await listDeletedUserIds(services.database));
   const photoOwnerIds = new Set(await listDirectory(services.photoDirectory));
-  for (const userId of await readJournal(services.backupDirectory)) {
+  const journaledUserIds = await readJournal(services.backupDirectory);
+  // A new backup directory starts with an empty journal.
+  for (const userId of deletedUserIds) {
+    if (!journaledUserIds.has(userId)) await appendToJournal(services.backupDirectory, userId);
+  }
+  for (const userId of journaledUserIds) {
     if (!deletedUserIds.has(userId)) await deleteUserRows(services, userId);
     if (photoOwnerIds.has(userId)) await deleteUserPhotos(services, userId);
   }

@@ -1,0 +1,22 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { StorageConfig } from '../environment.ts';
+import { formatBackupName, listBackupNames, listTimestampedNames } from './backup-names.ts';
+import { createBackup } from './create-backup.ts';
+
+const BACKUP_INTERVAL_MS = 86_400_000;
+/** One day less than the 30 days within which a deleted account's data must be erased. */
+const BACKUP_RETENTION_MS = 29 * 86_400_000;
+
+export async function createBackupIfDue(storage: StorageConfig, now: Date): Promise<void> {
+  const cutoffName = formatBackupName(now.getTime() - BACKUP_INTERVAL_MS);
+  const names = await listBackupNames(storage.backupDirectory);
+  if (names.every((name) => name <= cutoffName)) await createBackup(storage, now);
+}
+
+export async function deleteExpiredBackups(backupDirectory: string, now: Date): Promise<void> {
+  const cutoffName = formatBackupName(now.getTime() - BACKUP_RETENTION_MS);
+  for (const name of await listTimestampedNames(backupDirectory)) {
+    if (name <= cutoffName) await rm(join(backupDirectory, name), { recursive: true });
+  }
+}
