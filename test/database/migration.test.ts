@@ -1,7 +1,8 @@
 import type { Well } from '@well/domain/records';
-import { createRxDatabase, type MigrationStrategy } from 'rxdb';
+import type { MigrationStrategy } from 'rxdb';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { openStore } from '../../mobile/src/database/collections.ts';
+import { openRxDatabase } from '../../mobile/src/database/rx-database.ts';
 import { RECORD_SCHEMA, type RecordDocument } from '../../mobile/src/database/schemas.ts';
 import { buildWellContent } from '../support/factories.ts';
 import { createDatabaseTestContext, type DatabaseTestContext } from '../support/test-database.ts';
@@ -27,13 +28,7 @@ function addNotes(document: RecordDocument<Well>) {
 }
 
 async function migrateWells(strategy: MigrationStrategy): Promise<Well[]> {
-  const { storage, hashFunction } = testContext.services;
-  const rxDatabase = await createRxDatabase({
-    name: 'migration',
-    storage,
-    hashFunction,
-    multiInstance: false,
-  });
+  const rxDatabase = await openRxDatabase(testContext.services);
   try {
     const store = await openStore<RecordDocument<Well>>(rxDatabase, 'wells', RECORD_SCHEMA, {
       1: strategy,

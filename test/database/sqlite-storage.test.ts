@@ -1,8 +1,9 @@
 import { DatabaseSync } from 'node:sqlite';
-import { createRxDatabase, getChangedDocumentsSince, type RxDatabase } from 'rxdb';
+import { getChangedDocumentsSince, type RxDatabase } from 'rxdb';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { openStore } from '../../mobile/src/database/collections.ts';
 import type { DocumentStore } from '../../mobile/src/database/document-store.ts';
+import { openRxDatabase } from '../../mobile/src/database/rx-database.ts';
 import { RECORD_SCHEMA, type RecordDocument } from '../../mobile/src/database/schemas.ts';
 import { buildMeasurement } from '../support/factories.ts';
 import { createDatabaseTestContext, type DatabaseTestContext } from '../support/test-database.ts';
@@ -14,13 +15,7 @@ let secondConnection: DatabaseSync;
 
 beforeEach(async () => {
   testContext = createDatabaseTestContext();
-  const { storage, hashFunction } = testContext.services;
-  rxDatabase = await createRxDatabase({
-    name: 'storage',
-    storage,
-    hashFunction,
-    multiInstance: false,
-  });
+  rxDatabase = await openRxDatabase(testContext.services);
   store = await openStore(rxDatabase, 'records', RECORD_SCHEMA);
   secondConnection = new DatabaseSync(testContext.filePath);
 });
@@ -32,7 +27,7 @@ afterEach(async () => {
 
 function buildDocument(id: string): RecordDocument {
   const record = buildMeasurement({ id });
-  return { id, wellId: record.wellId, isDeleted: false, record };
+  return { id, wellId: record.wellId, isDeleted: false, record, syncState: 'pending' };
 }
 
 it('stores and emits nothing when the last row of a bulk write fails', async () => {

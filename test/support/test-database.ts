@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { openDatabase, type DatabaseServices } from '../../mobile/src/database/open-database.ts';
@@ -54,7 +54,9 @@ export function createDatabaseTestContext() {
 
   return {
     services,
-    directory,
+    /** Searches the bytes of all database files. */
+    isOnDisk: (text: string) =>
+      readdirSync(directory).some((name) => readFileSync(join(directory, name)).includes(text)),
     /** The guest's database file. */
     filePath: getFilePath(getDatabaseName()),
     loggedErrors,
