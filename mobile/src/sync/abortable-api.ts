@@ -5,7 +5,10 @@ export function createAbortableApi(api: ApiClient, signal: AbortSignal): ApiClie
   function runRequest<Body>(sendRequest: () => Promise<Body>): Promise<Body> {
     return new Promise((resolve, reject) => {
       const rejectRequest = () => reject(new Error('The request was aborted'));
-      if (signal.aborted) return rejectRequest();
+      if (signal.aborted) {
+        rejectRequest();
+        return;
+      }
       signal.addEventListener('abort', rejectRequest);
       void sendRequest()
         .then(resolve, reject)
