@@ -1,5 +1,9 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { millisecondsInDay } from 'date-fns/constants';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
+import { getDataPaths } from '../../server/src/data-paths.ts';
 import { purgeDeletedRecords } from '../../server/src/sync/purge.ts';
 import { buildMeasurement, buildWell } from '../support/factories.ts';
 import type { SyncClient } from './support/sync-client.ts';
@@ -146,4 +150,21 @@ it("keeps another user's records and files with the same ids", async () => {
 
   expect(await laterClient.pullPage('wells')).toMatchObject({ records: [well], purgedIds: [] });
   expect((await laterClient.downloadPhoto(photo.id)).status).toBe(200);
+});
+
+it('leaves no purged content in the database file or its write-ahead log', async () => {
+  const dataDirectory = mkdtempSync(join(tmpdir(), 'well-purge-'));
+  onTestFinished(() => rmSync(dataDirectory, { recursive: true }));
+  const { databasePath } = getDataPaths(dataDirectory);
+  const name = 'Name to erase';
+  const isNameOnDisk = () =>
+    [databasePath, `${databasePath}-wal`].some((path) => readFileSync(path).includes(name));
+  const { server, client } = await createSyncContext(dataDirectory);
+  await client.pushRecords('wells', [buildWell({ name, deleted: true })]);
+  expect(isNameOnDisk()).toBe(true);
+
+  server.setCurrentTime(START_TIME_MS + RETENTION_MS);
+  await purgeDeletedRecords(server.services);
+
+  expect(isNameOnDisk()).toBe(false);
 });

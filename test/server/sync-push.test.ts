@@ -17,7 +17,10 @@ const INVALID = { status: 'rejected', reason: 'invalid' };
 
 describe('versions', () => {
   it.each([
-    ['measurements', (wellId: string) => buildMeasurement({ wellId, note: `'"\\\0\ud800 😀` })],
+    [
+      'measurements',
+      (wellId: string) => buildMeasurement({ wellId, valueM: 0.1 + 0.2, note: `'"\\\0\ud800 😀` }),
+    ],
     [
       'serviceEvents',
       (wellId: string) =>
@@ -193,11 +196,18 @@ describe('validation', () => {
     { note: null },
     { airTempC: 61 },
     { chirpResultsM: [-1] },
-  ])('rejects a measurement with %o', async (fields) => {
+  ])('rejects every measurement with %o', async (fields) => {
     const { client, well } = await createSyncContext();
-    const measurement = { ...buildMeasurement({ wellId: well.id }), ...fields };
+    const validRecord = buildMeasurement({ wellId: well.id });
+    const invalidRecord = { ...validRecord, ...fields };
 
-    expect(await client.pushRecords('measurements', [measurement])).toMatchObject([INVALID]);
+    const results = await client.pushRecords('measurements', [
+      invalidRecord,
+      validRecord,
+      invalidRecord,
+    ]);
+
+    expect(results).toMatchObject([INVALID, ACCEPTED, INVALID]);
   });
 
   it.each([

@@ -11,8 +11,7 @@ const TEMPORARY_SUFFIX = '.tmp';
 
 /** Any other text could resolve to a path outside the user's directory. */
 function assertUuid(name: string, value: string): void {
-  if (!idSchema.isValidSync(value))
-    throw new RangeError(`${name} must be a UUID, received "${value}"`);
+  idSchema.label(name).validateSync(value);
 }
 
 function getUserDirectory({ photoDirectory }: StorageServices, userId: string): string {

@@ -1,5 +1,5 @@
 import { compareVersions, MAX_CLOCK_LEAD_MS, type PushResult } from '@well/domain/sync';
-import type { SyncRecord } from './validate-record.ts';
+import type { SyncRecord } from './validate-records.ts';
 
 /** The stored records and wells that a batch refers to, by id. */
 export type StoredState = {

@@ -1,10 +1,10 @@
 import type { CollectionName, PushResult } from '@well/domain/sync';
-import type { Transaction } from 'kysely';
+import { sql, type Transaction } from 'kysely';
 import type { DatabaseSchema } from '../database/schema.ts';
 import type { Services } from '../services.ts';
 import { getNextChangeTimestamp } from './change-timestamps.ts';
 import { evaluateWrite, type StoredState } from './evaluate-write.ts';
-import { validateRecord, type SyncRecord } from './validate-record.ts';
+import { validateRecords, type SyncRecord } from './validate-records.ts';
 
 type PushContext = {
   transaction: Transaction<DatabaseSchema>;
@@ -53,17 +53,17 @@ async function writeRecords(
     ownerId,
     currentTimeMs,
   );
-  const rows = records.map((record, index) => ({
-    ownerId,
-    id: record.id,
-    wellId: record.wellId ?? null,
-    changeTimestamp: firstTimestamp + index,
-    deletedAtMs: record.deleted ? currentTimeMs : null,
-    content: JSON.stringify(record),
-  }));
+  // One JSON parameter avoids compiling six parameters per record. `key` is the array index.
+  const rows = sql`
+    SELECT ${ownerId}, value ->> 'id', value ->> 'wellId', ${firstTimestamp} + key,
+      iif(value ->> 'deleted', ${currentTimeMs}, NULL), value
+    FROM json_each(${JSON.stringify(records)})
+    WHERE true -- Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
+  `;
   await transaction
     .insertInto(collection)
-    .values(rows)
+    .columns(['ownerId', 'id', 'wellId', 'changeTimestamp', 'deletedAtMs', 'content'])
+    .expression(rows)
     .onConflict((conflict) =>
       conflict.columns(['ownerId', 'id']).doUpdateSet((builder) => ({
         changeTimestamp: builder.ref('excluded.changeTimestamp'),
@@ -81,13 +81,13 @@ export function pushRecords(
   collection: CollectionName,
   values: unknown[],
 ): Promise<PushResult[]> {
-  const validations = values.map((value) => validateRecord(collection, value));
+  const validations = validateRecords(collection, values);
   const validRecords = validations.flatMap((entry) => ('record' in entry ? entry.record : []));
 
   return database.transaction().execute(async (transaction) => {
     const context = { transaction, collection, ownerId, currentTimeMs: getCurrentTime().getTime() };
     const state = await readStoredState(context, validRecords);
-    const changedRecords: SyncRecord[] = [];
+    const changedRecords = new Map<string, SyncRecord>();
     const results = validations.map((validation): PushResult => {
       if ('errorMessage' in validation) {
         return { status: 'rejected', reason: 'invalid', message: validation.errorMessage };
@@ -97,10 +97,10 @@ export function pushRecords(
       if (outcome !== 'write') return outcome;
       // A later value with the same id is compared with this version.
       state.records.set(record.id, record);
-      changedRecords.push(record);
+      changedRecords.set(record.id, record);
       return { status: 'accepted' };
     });
-    await writeRecords(context, changedRecords);
+    await writeRecords(context, [...changedRecords.values()]);
     return results;
   });
 }

@@ -31,8 +31,8 @@ export function createImage(width = 32, height = 16) {
 }
 
 /** Creates a server whose clock is at START_TIME_MS, and a client that has pushed one well. */
-export async function createSyncContext() {
-  const server = await createTestServer();
+export async function createSyncContext(dataDirectory?: string) {
+  const server = await createTestServer({ dataDirectory });
   onTestFinished(server.dispose);
   server.setCurrentTime(START_TIME_MS);
   const createClient = (subject = 'owner') => createSyncClient(server.app.request, subject);
