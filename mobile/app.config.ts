@@ -2,6 +2,15 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'com.wellwaterdiagnostics.app';
 
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+function getGoogleSignInPlugins(): Plugins {
+  const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+  if (!iosClientId) return [];
+  const iosUrlScheme = iosClientId.split('.').reverse().join('.');
+  return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
+}
+
 const config: ExpoConfig = {
   name: 'Well Water Diagnostics',
   slug: 'well-water-diagnostics',
@@ -28,6 +37,9 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-system-ui',
+    ...getGoogleSignInPlugins(),
+    // The plugin's backup rules would leave a guest's log out of a transfer to a new phone.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-splash-screen', { backgroundColor: '#F3F6F7', dark: { backgroundColor: '#07161F' } }],
     [
       'expo-audio',

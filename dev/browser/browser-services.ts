@@ -1,11 +1,13 @@
 import { defaultHashSha256 } from 'rxdb/plugins/utils';
 import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
 import { ImageView } from '../../mobile/src/platform/image-view.tsx';
+import { createServerConnection } from '../../mobile/src/platform/server-connection.ts';
 import type { DeviceLocale, Services } from '../../mobile/src/platform/services.ts';
 import type { DevControls } from '../fakes/dev-controls.ts';
 import { createFakeAudio } from '../fakes/fake-audio.ts';
 import { createFakeLocation } from '../fakes/fake-location.ts';
 import { createFakeNetwork } from '../fakes/fake-network.ts';
+import { createFakeIdTokenRequester, injectOfflineFailures } from '../fakes/fake-sign-in.ts';
 import { injectWriteFailures } from '../fakes/write-failures.ts';
 import { DateTimeDialog } from './date-time-dialog.tsx';
 import { downloadFile } from './download-file.ts';
@@ -30,6 +32,18 @@ export function createBrowserServices(controls: DevControls): Services {
     audio: createFakeAudio(controls),
     location: createFakeLocation(controls),
     network: createFakeNetwork(controls),
+    server: injectOfflineFailures(
+      createServerConnection(`http://${location.hostname}:3000`),
+      controls,
+    ),
+    secureStore: {
+      getItem: (key) => Promise.resolve(localStorage.getItem(key)),
+      setItem: (key, value) => {
+        localStorage.setItem(key, value);
+        return Promise.resolve();
+      },
+    },
+    requestGoogleIdToken: createFakeIdTokenRequester(controls),
     photoPicker: createBrowserPhotoPicker(controls),
     photoFiles: createBrowserPhotoFileStore(),
     shareFile: downloadFile,

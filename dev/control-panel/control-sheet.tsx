@@ -3,13 +3,21 @@ import { useDatabase } from '../../mobile/src/database/database-context.ts';
 import { useAsyncAction } from '../../mobile/src/features/common/use-async-action.ts';
 import { useServices } from '../../mobile/src/platform/services-context.ts';
 import { Button } from '../../mobile/src/ui/button.tsx';
+import { ChipGroup } from '../../mobile/src/ui/chip-group.tsx';
+import { Field } from '../../mobile/src/ui/field.tsx';
 import { Column } from '../../mobile/src/ui/layout.tsx';
 import { SwitchRow } from '../../mobile/src/ui/list-row.tsx';
 import { Notice } from '../../mobile/src/ui/notice.tsx';
 import { Sheet } from '../../mobile/src/ui/sheet.tsx';
 import type { DevControls } from '../fakes/dev-controls.ts';
+import { DEV_USERS } from '../fakes/dev-users.ts';
 import { loadSampleWells } from '../sample-data/load-sample-wells.ts';
 import { SensorControls } from './sensor-controls.tsx';
+
+const SIGN_IN_OPTIONS = [
+  ...DEV_USERS.map(({ subject, displayName }) => ({ value: subject, label: displayName })),
+  { value: null, label: 'Cancelled' },
+];
 
 type ControlSheetProps = {
   controls: DevControls;
@@ -46,6 +54,14 @@ export function ControlSheet({ controls, hasDeviceSensors, onDismiss }: ControlS
         <Button label="Interrupt audio" variant="secondary" onPress={interruptAudio} />
       )}
       <Column>
+        <Field label="Google sign-in">
+          <ChipGroup<string | null>
+            label="Google sign-in"
+            options={SIGN_IN_OPTIONS}
+            value={state.signInSubject}
+            onChange={(signInSubject) => controls.setState({ signInSubject })}
+          />
+        </Field>
         <SwitchRow
           title="Offline"
           value={state.isOffline}

@@ -1,5 +1,6 @@
 import type { PermissionState } from '../../mobile/src/platform/services.ts';
 import type { ScenarioName } from '../simulator/index.ts';
+import { DEV_USERS } from './dev-users.ts';
 
 /** What the user chooses in the system's permission dialog. */
 export type PermissionAnswer = Exclude<PermissionState, 'undetermined'>;
@@ -16,6 +17,8 @@ export type DevState = {
   gpsResult: 'fix' | 'failure' | 'pending';
   cameraPermission: PermissionState;
   cameraAnswer: PermissionAnswer;
+  /** The user that Google sign-in returns; null cancels the sign-in. */
+  signInSubject: string | null;
   isOffline: boolean;
   isWriteFailing: boolean;
   /** Only the phone entry has a device microphone and GPS to select. */
@@ -43,6 +46,7 @@ const DEFAULT_STATE: DevState = {
   gpsResult: 'fix',
   cameraPermission: 'undetermined',
   cameraAnswer: 'granted',
+  signInSubject: DEV_USERS[0].subject,
   isOffline: false,
   isWriteFailing: false,
   sensorSource: 'simulated',

@@ -1,9 +1,12 @@
+import Constants from 'expo-constants';
 import { createDeviceServices } from '../../mobile/src/platform/device-services.ts';
+import { createServerConnection } from '../../mobile/src/platform/server-connection.ts';
 import type { NetworkService, Permission, Services } from '../../mobile/src/platform/services.ts';
 import type { DevControls } from '../fakes/dev-controls.ts';
 import { createFakeAudio } from '../fakes/fake-audio.ts';
 import { createFakeLocation } from '../fakes/fake-location.ts';
 import { createFakeNetwork } from '../fakes/fake-network.ts';
+import { createFakeIdTokenRequester, injectOfflineFailures } from '../fakes/fake-sign-in.ts';
 import { injectWriteFailures } from '../fakes/write-failures.ts';
 
 function delegatePermission(getPermission: () => Permission): Permission {
@@ -24,6 +27,12 @@ function combineNetworks(networks: NetworkService[]): NetworkService {
   };
 }
 
+/** The dev server runs on the computer that serves the bundle. */
+function getDevServerUrl(): string {
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+  return `http://${hostname}:3000`;
+}
+
 /** Returns the device's services. controls can replace the sensors and inject failures. */
 export function createPhoneServices(controls: DevControls): Services {
   const deviceServices = createDeviceServices();
@@ -35,6 +44,8 @@ export function createPhoneServices(controls: DevControls): Services {
     ...deviceServices,
     storage: injectWriteFailures(deviceServices.storage, controls),
     network: combineNetworks([deviceServices.network, createFakeNetwork(controls)]),
+    server: injectOfflineFailures(createServerConnection(getDevServerUrl()), controls),
+    requestGoogleIdToken: createFakeIdTokenRequester(controls),
     audio: {
       permission: delegatePermission(() => getSensors().audio.permission),
       openSession: () => getSensors().audio.openSession(),

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { AccountProvider } from './features/account/account-provider.tsx';
 import { AppFrame } from './features/startup/app-frame.tsx';
-import { DatabaseProvider } from './features/startup/database-provider.tsx';
 import { PreferencesProvider } from './features/preferences/preferences-provider.tsx';
 import { ServicesContext } from './platform/services-context.ts';
 import type { Services } from './platform/services.ts';
@@ -9,9 +9,9 @@ export function AppProviders({ services, children }: { services: Services; child
   return (
     <ServicesContext value={services}>
       <AppFrame>
-        <DatabaseProvider>
+        <AccountProvider>
           <PreferencesProvider>{children}</PreferencesProvider>
-        </DatabaseProvider>
+        </AccountProvider>
       </AppFrame>
     </ServicesContext>
   );

@@ -26,7 +26,8 @@ type RenderAppOptions<Seeded> = TestServiceOptions & {
 let activeContext: DatabaseTestContext | undefined;
 let appDatabase: Database | undefined;
 
-afterEach(async () => {
+/** Unmounts the app and deletes its files, so that a test can start a second device. */
+export async function closeApp() {
   if (activeContext === undefined) return;
   await cleanup();
   // RxDB closes through a global queue of timers. A discarded fake timer would block that queue.
@@ -36,7 +37,9 @@ afterEach(async () => {
   await activeContext.dispose();
   appDatabase = undefined;
   activeContext = undefined;
-});
+}
+
+afterEach(closeApp);
 
 /** Stores the app's own database instance, so that a test's writes update the screens. */
 function DatabaseObserver() {
@@ -68,7 +71,7 @@ async function seedDatabase<Seeded>(
 
 /** Starts the app's real routes on a new SQLite file. Timers are fake until the test ends. */
 export async function renderApp<Seeded = undefined>(options: RenderAppOptions<Seeded> = {}) {
-  if (activeContext !== undefined) throw new Error('renderApp must be called once per test');
+  if (activeContext !== undefined) throw new Error('closeApp must precede a second renderApp call');
   const testContext = createDatabaseTestContext();
   activeContext = testContext;
   const { initialUrl = '/', currentTime } = options;

@@ -3,15 +3,18 @@ import { createFakeAudio, type FakeAudioOptions } from '../../dev/fakes/fake-aud
 import { createFakeLocation } from '../../dev/fakes/fake-location.ts';
 import { createFakeNetwork } from '../../dev/fakes/fake-network.ts';
 import { createFakePermission } from '../../dev/fakes/fake-permission.ts';
+import { createFakeIdTokenRequester, injectOfflineFailures } from '../../dev/fakes/fake-sign-in.ts';
 import { injectWriteFailures } from '../../dev/fakes/write-failures.ts';
 import type { DatabaseServices } from '../../mobile/src/database/open-database.ts';
 import { ImageView } from '../../mobile/src/platform/image-view.tsx';
 import type {
   DeviceLocale,
   PhotoPicker,
+  ServerConnection,
   Services,
   SharedFile,
 } from '../../mobile/src/platform/services.ts';
+import { createMemorySecureStore } from './memory-secure-store.ts';
 import { TestDateTimePicker } from './test-date-time-picker.tsx';
 
 const DEFAULT_LOCALE: DeviceLocale = {
@@ -25,6 +28,8 @@ export type TestServiceOptions = {
   /** By default the audio runs at ten times the speed of the fake timers. */
   audio?: FakeAudioOptions;
   locale?: DeviceLocale;
+  /** Without it, the app runs as a build without a server address. */
+  server?: ServerConnection;
   /** By default each source returns one image, and there is no selection to recover. */
   photoPicker?: Partial<PhotoPicker>;
 };
@@ -56,6 +61,9 @@ export function createTestServices(
     audio,
     location: createFakeLocation(controls),
     network: createFakeNetwork(controls),
+    server: options.server && injectOfflineFailures(options.server, controls),
+    secureStore: createMemorySecureStore(),
+    requestGoogleIdToken: createFakeIdTokenRequester(controls),
     photoPicker: {
       cameraPermission: createFakePermission(controls, 'camera'),
       pickImages: async (source) => [{ uri: `file:///cache/${source}.jpg` }],

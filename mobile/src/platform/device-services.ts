@@ -4,6 +4,7 @@ import { createAudioService } from './audio/audio-service.ts';
 import { AndroidPickerDialog } from './date-time-picker/android-picker-dialog.tsx';
 import { IosPickerSheet } from './date-time-picker/ios-picker-sheet.tsx';
 import { generateId } from './generate-id.ts';
+import { createGoogleIdTokenRequester } from './google-sign-in.ts';
 import { playHaptic } from './haptics.ts';
 import { computeSha256 } from './hash.ts';
 import { ImageView } from './image-view.tsx';
@@ -13,12 +14,15 @@ import { logError } from './log-error.ts';
 import { createNetworkService } from './network.ts';
 import { photoFileStore } from './photos/photo-file-store.ts';
 import { photoPicker } from './photos/photo-picker.ts';
+import { secureStore } from './secure-store.ts';
+import { createServerConnection } from './server-connection.ts';
 import type { Services } from './services.ts';
 import { shareFile } from './share-file.ts';
 import { openExpoSqliteDriver } from './sqlite-driver.ts';
 import { acquireWakeLock } from './wake-lock.ts';
 
 export function createDeviceServices(): Services {
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
   return {
     storage: createSqliteStorage(openExpoSqliteDriver),
     hashFunction: computeSha256,
@@ -28,6 +32,9 @@ export function createDeviceServices(): Services {
     audio: createAudioService(),
     location: locationService,
     network: createNetworkService(),
+    server: serverUrl ? createServerConnection(serverUrl) : undefined,
+    secureStore,
+    requestGoogleIdToken: createGoogleIdTokenRequester(),
     photoPicker,
     photoFiles: photoFileStore,
     shareFile,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { HashFunction, RxStorage } from 'rxdb';
+import type { PhotoFileStore } from './photos/types.ts';
 
 /** `blocked` means that only the system settings can grant the permission. */
 export type PermissionState = 'undetermined' | 'granted' | 'denied' | 'blocked';
@@ -47,6 +48,16 @@ export type NetworkService = {
   addListener: (onChange: () => void) => () => void;
 };
 
+export type ServerConnection = {
+  url: string;
+  sendRequest: (url: string, init: RequestInit) => Promise<Response>;
+};
+
+export type SecureStore = {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+};
+
 export type SharedFile = { name: string; mimeType: string; content: Uint8Array | string };
 
 export type PhotoSource = 'camera' | 'library';
@@ -61,17 +72,6 @@ export type PhotoPicker = {
   pickImages: (source: PhotoSource, wellId: string) => Promise<PickedImage[]>;
   /** Returns, once, the result of a pickImages call during which Android destroyed the activity. */
   recoverSelection: () => Promise<{ wellId: string; images: PickedImage[] } | undefined>;
-};
-
-/** Holds one JPEG file per photo id. */
-export type PhotoFileStore = {
-  /** Stores a downscaled copy of sourceUri without its metadata, and leaves the source intact. */
-  importImage: (photoId: string, sourceUri: string) => Promise<void>;
-  /** Resolves to undefined for a missing file. A URI is valid only until the app restarts. */
-  findUri: (photoId: string) => Promise<string | undefined>;
-  listPhotoIds: () => Promise<string[]>;
-  /** Ignores a missing file. */
-  deleteFile: (photoId: string) => Promise<void>;
 };
 
 export type ImageViewProps = {
@@ -104,6 +104,11 @@ export type Services = {
   audio: AudioService;
   location: LocationService;
   network: NetworkService;
+  /** Absent in a build without a server address, which works for a guest only. */
+  server?: ServerConnection;
+  secureStore: SecureStore;
+  /** Resolves to undefined when the user cancels. Absent in a build without Google client ids. */
+  requestGoogleIdToken?: () => Promise<string | undefined>;
   photoPicker: PhotoPicker;
   photoFiles: PhotoFileStore;
   shareFile: (file: SharedFile) => Promise<void>;

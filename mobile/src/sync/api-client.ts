@@ -1,3 +1,5 @@
+import type { ServerConnection } from '../platform/services.ts';
+
 /** The server answered with a status outside 200 to 299. */
 export class ApiError extends Error {
   readonly status: number;
@@ -18,11 +20,6 @@ export type ApiClient = {
   /** Rejects with an ApiError, or with another error after a network failure or a timeout. */
   requestJson: <Body>(path: string, request?: ApiRequest) => Promise<Body>;
   requestBytes: (path: string, request?: ApiRequest) => Promise<Uint8Array<ArrayBuffer>>;
-};
-
-export type ServerConnection = {
-  url: string;
-  sendRequest: (url: string, init: RequestInit) => Promise<Response>;
 };
 
 /** Covers the upload of a photo over a slow mobile connection. */

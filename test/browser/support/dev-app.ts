@@ -57,3 +57,10 @@ export async function openApp(page: Page, options: OpenAppOptions = {}): Promise
   await loadUrl(page, typeof url === 'string' ? url : url(wellIds));
   await setControls(page, controls);
 }
+
+/** Signs in through Settings, and waits for the first sync. */
+export async function signIn(page: Page): Promise<void> {
+  await loadUrl(page, '/settings');
+  await page.getByRole('button', { name: 'Continue with Google' }).click();
+  await page.getByText('Synced', { exact: true }).filter({ visible: true }).waitFor();
+}

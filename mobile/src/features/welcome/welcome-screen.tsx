@@ -1,13 +1,16 @@
 import { useWindowDimensions } from 'react-native';
-import { useDatabase } from '../../database/database-context.ts';
 import { useServices } from '../../platform/services-context.ts';
+import { canSignIn } from '../../sync/session/sign-in.ts';
+import { Button } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen, ScrollBody } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/metrics.ts';
+import { useAccount } from '../account/account-context.ts';
+import { SignInButton } from '../account/sign-in-button.tsx';
 import { useAsyncAction } from '../common/use-async-action.ts';
-import { SaveFooter } from '../forms/save-footer.tsx';
+import { WriteErrorNotice } from '../common/write-error-notice.tsx';
 import { WellCrossSection } from '../wells/well-cross-section.tsx';
 import { DISCLAIMER_TEXT, DISCLAIMER_TITLE } from './disclaimer.ts';
 
@@ -21,12 +24,16 @@ const ILLUSTRATED_WELL = {
 };
 
 export function WelcomeScreen() {
-  const database = useDatabase();
-  const { getCurrentTime } = useServices();
+  const services = useServices();
+  const { database, session } = useAccount();
   const { height } = useWindowDimensions();
-  const acceptAction = useAsyncAction(() =>
-    database.settings.update({ disclaimerAcceptedAt: getCurrentTime().toISOString() }),
-  );
+  const isGuest = session.type === 'guest';
+
+  function acceptDisclaimer() {
+    const disclaimerAcceptedAt = services.getCurrentTime().toISOString();
+    return database.settings.update({ disclaimerAcceptedAt });
+  }
+  const acceptAction = useAsyncAction(acceptDisclaimer);
 
   return (
     <Screen
@@ -35,9 +42,11 @@ export function WelcomeScreen() {
           <Text variant="caption" color="textMuted" align="center">
             By continuing you accept the notice above.
           </Text>
-          <SaveFooter
-            label="Use without account"
-            action={acceptAction}
+          {acceptAction.hasFailed && <WriteErrorNotice />}
+          {isGuest && <SignInButton beforeSwitch={acceptDisclaimer} />}
+          <Button
+            variant={isGuest && canSignIn(services) ? 'secondary' : 'primary'}
+            label={isGuest ? 'Use without account' : 'Continue'}
             onPress={acceptAction.startAction}
           />
         </>

@@ -6,8 +6,11 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/metrics.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { useIsPending } from '../account/account-context.ts';
+import { PendingBadge } from '../account/sync-badge.tsx';
 
 type LogRowProps = {
+  recordId: string;
   icon: LucideIcon;
   title: string;
   description: string;
@@ -20,6 +23,7 @@ type LogRowProps = {
 };
 
 export function LogRow({
+  recordId,
   icon,
   title,
   description,
@@ -29,10 +33,11 @@ export function LogRow({
   note,
   onPress,
 }: LogRowProps) {
+  const isPending = useIsPending(recordId);
   const figureText = figure && `${figure.value} ${figure.unit ?? ''}`.trim();
   return (
     <Touchable
-      label={[title, figureText, description, ...qualifiers, result, note]
+      label={[title, figureText, description, ...qualifiers, result, note, isPending && 'Pending']
         .filter(Boolean)
         .join(', ')}
       accessibilityHint="Opens the entry to edit or delete it"
@@ -54,11 +59,12 @@ export function LogRow({
               {note}
             </Text>
           )}
-          {qualifiers.length > 0 && (
+          {(qualifiers.length > 0 || isPending) && (
             <Row wrap gap="xs" style={{ marginTop: SPACING.xs }}>
               {qualifiers.map((qualifier) => (
                 <Badge key={qualifier} tone="watch" label={qualifier} />
               ))}
+              {isPending && <PendingBadge />}
             </Row>
           )}
         </Column>

@@ -28,6 +28,7 @@ export function MeasurementRow({ measurement }: { measurement: Measurement }) {
   const dateText = formatter.formatRecentDate(takenAt, useServices().getCurrentTime());
   return (
     <LogRow
+      recordId={id}
       icon={method === 'acoustic' ? AudioWaveform : KIND_ICONS[kind]}
       title={KIND_LABELS[kind]}
       description={`${dateText} · ${describeMethod(measurement, formatter)}`}

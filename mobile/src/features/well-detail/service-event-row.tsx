@@ -19,6 +19,7 @@ export function ServiceEventRow({
   const formatter = useFormatter();
   return (
     <LogRow
+      recordId={event.id}
       icon={Wrench}
       title={SERVICE_EVENT_LABELS[event.kind]}
       description={formatter.formatRecentDate(event.occurredAt, useServices().getCurrentTime())}

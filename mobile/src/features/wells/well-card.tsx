@@ -9,6 +9,8 @@ import { Figure } from '../../ui/figure.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
+import { useIsPending } from '../account/account-context.ts';
+import { PendingBadge } from '../account/sync-badge.tsx';
 import { getWellStatus } from '../diagnostics/well-status.ts';
 import { formatMeasurementValue, listQualifiers } from '../measurements/measurement-text.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
@@ -43,6 +45,7 @@ function useLevelTexts({ lastStaticLevel: level, lastMeasuredAt }: WellSummary) 
 
 export function WellCard({ item: { well, summary } }: { item: WellListItem }) {
   const router = useRouter();
+  const isPending = useIsPending(well.id);
   const description = describeWell(well, useFormatter());
   const { value, unit, detail } = useLevelTexts(summary);
   const status =
@@ -51,7 +54,15 @@ export function WellCard({ item: { well, summary } }: { item: WellListItem }) {
       : getWellStatus(summary.worstDiagnosis);
   return (
     <Touchable
-      label={[well.name, description, status.spokenLabel, value, unit, detail]
+      label={[
+        well.name,
+        description,
+        status.spokenLabel,
+        value,
+        unit,
+        detail,
+        isPending && 'Pending',
+      ]
         .filter(Boolean)
         .join(', ')}
       onPress={() => router.navigate(`/wells/${well.id}`)}
@@ -77,6 +88,11 @@ export function WellCard({ item: { well, summary } }: { item: WellListItem }) {
               </Text>
             </Column>
             <Sparkline points={summary.sparkline} />
+          </Row>
+        )}
+        {isPending && (
+          <Row>
+            <PendingBadge />
           </Row>
         )}
       </Card>

@@ -1,0 +1,50 @@
+import { useRouter } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { Rejection } from '../../sync/types.ts';
+import { Column } from '../../ui/layout.tsx';
+import { LinkRow } from '../../ui/list-row.tsx';
+import { Text } from '../../ui/text.tsx';
+
+const MAX_ROW_COUNT = 5;
+
+const RECORD_LINKS: Record<
+  Rejection['collection'],
+  { name: string; getPath: (rejection: Rejection) => string }
+> = {
+  wells: { name: 'A well', getPath: ({ id }) => `/wells/${id}/edit` },
+  measurements: {
+    name: 'A measurement',
+    getPath: ({ wellId = '', id }) => `/wells/${wellId}/measurements/${id}`,
+  },
+  serviceEvents: {
+    name: 'A service entry',
+    getPath: ({ wellId = '', id }) => `/wells/${wellId}/service-events/${id}`,
+  },
+  photos: { name: 'A photo', getPath: ({ wellId = '', id }) => `/wells/${wellId}/photos/${id}` },
+  settings: { name: 'A setting', getPath: () => '/settings' },
+};
+
+export function RejectionList({ rejections }: { rejections: Rejection[] }) {
+  const router = useRouter();
+  if (rejections.length === 0) return null;
+  return (
+    <Column>
+      {rejections.slice(0, MAX_ROW_COUNT).map((rejection) => {
+        const { name, getPath } = RECORD_LINKS[rejection.collection];
+        return (
+          <LinkRow
+            key={rejection.id}
+            icon={TriangleAlert}
+            tone="warning"
+            title={`${name} was refused`}
+            description={`Check it and save it again. The server says: ${rejection.message}`}
+            onPress={() => router.navigate(getPath(rejection))}
+          />
+        );
+      })}
+      {rejections.length > MAX_ROW_COUNT && (
+        <Text color="textMuted">And {rejections.length - MAX_ROW_COUNT} more.</Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,8 @@
+declare namespace NodeJS {
+  /** Expo replaces each of these with its value when it bundles the app. */
+  interface ProcessEnv {
+    EXPO_PUBLIC_SERVER_URL?: string;
+    EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID?: string;
+    EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?: string;
+  }
+}
