@@ -188,6 +188,8 @@ describe('deleteUserPhotos', () => {
   it('rejects an empty userId, which would select the whole photo directory', async () => {
     const { server } = await createPhotoContext();
 
-    await expect(deleteUserPhotos(server.services, '')).rejects.toThrow('userId must be a UUID');
+    await expect(deleteUserPhotos(server.services, '')).rejects.toThrow(
+      'userId is a required field',
+    );
   });
 });
