@@ -73,6 +73,11 @@ it(
   'converges on three devices, loses no write and revives no deletion',
   { timeout: 0 },
   async () => {
-    await fc.assert(convergenceProperty, { numRuns: HISTORY_COUNT, seed: SEED });
+    // Shrinking would replay hundreds of histories, which takes minutes.
+    await fc.assert(convergenceProperty, {
+      numRuns: HISTORY_COUNT,
+      seed: SEED,
+      endOnFailure: true,
+    });
   },
 );

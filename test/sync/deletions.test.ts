@@ -38,6 +38,43 @@ it('keeps an unpushed deletion although the clock jumps a year ahead', async ({
   expect(await (await startSyncedDevice(context, 1)).listWells()).toEqual([]);
 });
 
+it('does not revive a purged measurement when its orphaned well is kept', async ({
+  context,
+  device,
+  well,
+}) => {
+  const { id } = await device.insertMeasurement(well.id);
+  await device.runSync();
+  const unsynced = await device.insertMeasurement(well.id);
+  await changeOnOtherDevice(context, ({ database }) => database.measurements.markDeleted(id));
+  await context.expireDeletions();
+  await changeOnOtherDevice(context, ({ database }) => database.wells.markDeleted(well.id));
+  const restarted = await startSyncedDevice(context, 0);
+
+  await restarted.engine.resolveOrphanedWell(well.id, 'keep');
+
+  expect(await restarted.listMeasurements(well.id)).toEqual([unsynced]);
+});
+
+it('keeps the records of an orphaned well that is purged during the pull', async ({
+  context,
+  device,
+  well,
+}) => {
+  const { id } = await device.insertMeasurement(well.id);
+  await device.runSync();
+  await device.database.measurements.update(id, { note: 'Unsynced' });
+  await changeOnOtherDevice(context, ({ database }) => database.wells.markDeleted(well.id));
+  const restarted = await context.startDevice(0);
+
+  const { pendingIds } = await restarted.runSync(async (path, sendRequest) => {
+    if (path.includes('collection=measurements')) await context.expireDeletions();
+    return sendRequest();
+  });
+
+  expect(pendingIds).toEqual(new Set([id]));
+});
+
 describe.each(['deleted', 'purged'])('unsynced records of a well that is %s elsewhere', (state) => {
   async function createOrphan(context: SyncTestContext, wellId: string) {
     const device = await context.startDevice(0);

@@ -22,7 +22,9 @@ async function purgeWells(context: SyncContext, ids: string[]): Promise<void> {
 async function purgeRecords(context: SyncContext, name: CollectionName, ids: string[]) {
   const store = getRecordStore(context.stores, name);
   const orphanedWells = await findOrphanedWells(context);
-  const documents = (await store.findByIds(ids)).filter(({ wellId }) => !orphanedWells.has(wellId));
+  const documents = (await store.findByIds(ids)).filter(
+    ({ wellId }) => orphanedWells.get(wellId)?.orphanState !== 'purged',
+  );
   await context.summaryCache.invalidateSummaries([
     ...new Set(documents.map(({ wellId }) => wellId)),
   ]);
@@ -30,8 +32,8 @@ async function purgeRecords(context: SyncContext, name: CollectionName, ids: str
 }
 
 /**
- * Erases what the server has erased, except for an orphaned well and its records. Must run in a
- * task of the write queue.
+ * Erases what the server has erased, except for an orphaned well and the records purged with it.
+ * Must run in a task of the write queue.
  */
 export async function applyPurges(
   context: SyncContext,

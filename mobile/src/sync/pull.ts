@@ -38,6 +38,9 @@ export async function pullRecords(context: SyncContext): Promise<boolean> {
       for (let hasMore = true; hasMore;) {
         const page = await fetchPage(name);
         if (await writeQueue.runTask(() => adoptEpoch(context, page.epoch))) return false;
+        // These ids may belong to a well that the server purged after this round pulled the wells.
+        const hasPurgedRecords = name !== 'wells' && page.purgedIds.length > 0;
+        if (hasPurgedRecords && !(await pullCollection('wells'))) return false;
         await writeQueue.runTask(async () => {
           changedDocuments.push(...(await mergeRecords(context, name, page.records)));
           await applyPurges(context, name, page.purgedIds);

@@ -7,7 +7,7 @@ import { purgeDeletedRecords } from '../../../server/src/sync/purge.ts';
 import { startTestDevice, type TestDevice } from './test-device.ts';
 
 export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
+const DAY_MS = 24 * HOUR_MS;
 export const YEAR_MS = 365 * DAY_MS;
 
 export type SyncTestContext = Awaited<ReturnType<typeof createSyncTestContext>>;
