@@ -45,7 +45,7 @@ export function createDeletionPageRoutes(
 
   routes.post('/', async (context) => {
     const { email } = await readForm(context);
-    if (!emailSchema.isValidSync(email)) {
+    if (!(await emailSchema.isValid(email))) {
       return context.html(renderEmailPage({ email, hasError: true }), 400);
     }
     await issueDeletionCodes(services, email);
