@@ -13,12 +13,14 @@ const FORBIDDEN_IMPORTS = {
   mobile: ['server', 'dev', 'test'],
   'mobile/src/features': ['mobile/src/app'],
   'mobile/src/database': ['mobile/src/app', 'mobile/src/features', 'mobile/src/ui'],
+  'mobile/src/sync': ['mobile/src/app', 'mobile/src/features', 'mobile/src/ui'],
   'mobile/src/platform': ['mobile/src/app', 'mobile/src/features'],
   'mobile/src/ui': ['mobile/src/app', 'mobile/src/features', 'mobile/src/database'],
 };
 
 const DEVICE_PACKAGES = [
   '@react-native-community/datetimepicker',
+  '@react-native-google-signin/*',
   'expo-*',
   '!expo-font',
   '!expo-router',

@@ -3,10 +3,10 @@ import type { KnipConfig } from 'knip';
 const config: KnipConfig = {
   ignoreExportsUsedInFile: { type: true },
   // These files must load the same copy of a library as the production workspace that declares it.
-  ignoreIssues: { 'dev/**': ['unlisted'], 'test/**': ['unlisted'], 'jest.config.js': ['unlisted'] },
+  ignoreIssues: { '{benchmarks,dev,test}/**': ['unlisted'], 'jest.config.js': ['unlisted'] },
   workspaces: {
     '.': {
-      entry: ['dev/server.ts', 'benchmarks/*.ts'],
+      entry: ['dev/server.ts', 'benchmarks/*.ts', 'benchmarks/server/*.ts'],
       // scripts/run-benchmarks.ts passes it to `node --import`.
       ignoreDependencies: ['tsx'],
     },

@@ -13,6 +13,7 @@ import { DateTimeDialog } from './date-time-dialog.tsx';
 import { downloadFile } from './download-file.ts';
 import { createBrowserPhotoFileStore } from './photo-file-store.ts';
 import { createBrowserPhotoPicker } from './photo-picker.ts';
+import { pickFile } from './pick-file.ts';
 
 function getBrowserLocale(): DeviceLocale {
   const languageTag = navigator.language;
@@ -47,6 +48,8 @@ export function createBrowserServices(controls: DevControls): Services {
     photoPicker: createBrowserPhotoPicker(controls),
     photoFiles: createBrowserPhotoFileStore(),
     shareFile: downloadFile,
+    saveFile: (file) => downloadFile(file).then(() => true),
+    pickFile,
     openSystemSettings: () => {
       if (window.confirm('System settings: allow the microphone, location and camera?')) {
         controls.setState({

@@ -1,4 +1,4 @@
-import type { SharedFile } from '../../mobile/src/platform/services.ts';
+import type { SharedFile } from '../../mobile/src/platform/files/types.ts';
 
 /** Stands in for the system share sheet. */
 export function downloadFile({ name, mimeType, content }: SharedFile): Promise<void> {

@@ -2,18 +2,11 @@ import type { PhotoPicker, PickedImage } from '../../mobile/src/platform/service
 import type { DevControls } from '../fakes/dev-controls.ts';
 import { createFakePermission } from '../fakes/fake-permission.ts';
 import { SAMPLE_IMAGES } from '../sample-data/sample-images.ts';
+import { selectFiles } from './select-files.ts';
 
-function selectImageFiles(): Promise<PickedImage[]> {
-  return new Promise((resolve) => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = 'image/*';
-    input.multiple = true;
-    input.onchange = () =>
-      resolve(Array.from(input.files ?? [], (file) => ({ uri: URL.createObjectURL(file) })));
-    input.oncancel = () => resolve([]);
-    input.click();
-  });
+async function selectImageFiles(): Promise<PickedImage[]> {
+  const files = await selectFiles({ accept: 'image/*', multiple: true });
+  return files.map((file) => ({ uri: URL.createObjectURL(file) }));
 }
 
 /** The library is a file input, and the camera returns the sample images in rotation. */

@@ -7,12 +7,12 @@ import { createFakeIdTokenRequester, injectOfflineFailures } from '../../dev/fak
 import { injectWriteFailures } from '../../dev/fakes/write-failures.ts';
 import type { DatabaseServices } from '../../mobile/src/database/open-database.ts';
 import { ImageView } from '../../mobile/src/platform/image-view.tsx';
+import type { SharedFile } from '../../mobile/src/platform/files/types.ts';
 import type {
   DeviceLocale,
   PhotoPicker,
   ServerConnection,
   Services,
-  SharedFile,
 } from '../../mobile/src/platform/services.ts';
 import { createMemorySecureStore } from './memory-secure-store.ts';
 import { TestDateTimePicker } from './test-date-time-picker.tsx';
@@ -36,6 +36,7 @@ export type TestServiceOptions = {
 
 type SideEffects = {
   sharedFiles: SharedFile[];
+  savedFiles: SharedFile[];
   haptics: string[];
   settingsOpenCount: number;
   activeWakeLockCount: number;
@@ -49,6 +50,7 @@ export function createTestServices(
   const audio = createFakeAudio(controls, { bufferIntervalMs: 10, ...options.audio });
   const sideEffects: SideEffects = {
     sharedFiles: [],
+    savedFiles: [],
     haptics: [],
     settingsOpenCount: 0,
     activeWakeLockCount: 0,
@@ -73,6 +75,11 @@ export function createTestServices(
     async shareFile(file) {
       sideEffects.sharedFiles.push(file);
     },
+    async saveFile(file) {
+      sideEffects.savedFiles.push(file);
+      return true;
+    },
+    pickFile: async () => undefined,
     async openSystemSettings() {
       sideEffects.settingsOpenCount += 1;
     },

@@ -3,6 +3,9 @@ import { createSqliteStorage } from '../database/sqlite/storage.ts';
 import { createAudioService } from './audio/audio-service.ts';
 import { AndroidPickerDialog } from './date-time-picker/android-picker-dialog.tsx';
 import { IosPickerSheet } from './date-time-picker/ios-picker-sheet.tsx';
+import { pickFile } from './files/pick-file.ts';
+import { saveFile } from './files/save-file.ts';
+import { shareFile } from './files/share-file.ts';
 import { generateId } from './generate-id.ts';
 import { createGoogleIdTokenRequester } from './google-sign-in.ts';
 import { playHaptic } from './haptics.ts';
@@ -17,7 +20,6 @@ import { photoPicker } from './photos/photo-picker.ts';
 import { secureStore } from './secure-store.ts';
 import { createServerConnection } from './server-connection.ts';
 import type { Services } from './services.ts';
-import { shareFile } from './share-file.ts';
 import { openExpoSqliteDriver } from './sqlite-driver.ts';
 import { acquireWakeLock } from './wake-lock.ts';
 
@@ -38,6 +40,8 @@ export function createDeviceServices(): Services {
     photoPicker,
     photoFiles: photoFileStore,
     shareFile,
+    saveFile,
+    pickFile,
     openSystemSettings: () => Linking.openSettings(),
     playHaptic,
     acquireWakeLock,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { HashFunction, RxStorage } from 'rxdb';
+import type { PickedFile, SharedFile } from './files/types.ts';
 import type { PhotoFileStore } from './photos/types.ts';
 
 /** `blocked` means that only the system settings can grant the permission. */
@@ -58,8 +59,6 @@ export type SecureStore = {
   setItem: (key: string, value: string) => Promise<void>;
 };
 
-export type SharedFile = { name: string; mimeType: string; content: Uint8Array | string };
-
 export type PhotoSource = 'camera' | 'library';
 
 /** uri names a temporary file. takenAt is absent when the image has no valid EXIF date. */
@@ -112,6 +111,10 @@ export type Services = {
   photoPicker: PhotoPicker;
   photoFiles: PhotoFileStore;
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Asks for a directory. Resolves to false when the user cancels. */
+  saveFile: (file: SharedFile) => Promise<boolean>;
+  /** Resolves to undefined when the user cancels. */
+  pickFile: () => Promise<PickedFile | undefined>;
   openSystemSettings: () => Promise<void>;
   playHaptic: (kind: 'selection' | 'success' | 'error') => void;
   /** Keeps the screen on until the returned function is called. */

@@ -54,7 +54,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
       {!isBusy && icon && <Icon icon={icon} color={foreground} />}
-      <Text variant={isPrimary ? 'subheading' : 'label'} color={foreground} align="center">
+      <Text variant={isPrimary && !grow ? 'subheading' : 'label'} color={foreground} align="center">
         {label}
       </Text>
     </Touchable>

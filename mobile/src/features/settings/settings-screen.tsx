@@ -1,5 +1,10 @@
+import { useRouter } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import FileText from 'lucide-react-native/icons/file-text';
 import { Card } from '../../ui/card.tsx';
 import { TabHeader } from '../../ui/header.tsx';
+import { Divider } from '../../ui/layout.tsx';
+import { LinkRow } from '../../ui/list-row.tsx';
 import { Screen, ScrollBody } from '../../ui/screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -10,14 +15,32 @@ import { DISCLAIMER_TEXT, DISCLAIMER_TITLE } from '../welcome/disclaimer.ts';
 import { UnitsSection } from './units-section.tsx';
 
 export function SettingsScreen() {
+  const router = useRouter();
   return (
     <Screen header={<TabHeader title="Settings" />}>
       <OrphanedWellNotice />
       <ScrollBody>
         <AccountSection />
         <UnitsSection />
+        <Section title="Reports">
+          <Card isList>
+            <LinkRow
+              icon={FileText}
+              title="Letterhead"
+              description="Your firm’s name, contact line and logo"
+              onPress={() => router.navigate('/letterhead')}
+            />
+          </Card>
+        </Section>
         <Section title="Your data">
           <Card isList>
+            <LinkRow
+              icon={Archive}
+              title="Export and restore"
+              description="Spreadsheets, or a full archive with photos"
+              onPress={() => router.navigate('/export')}
+            />
+            <Divider />
             <DeleteDataRow />
           </Card>
         </Section>

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Timer from 'lucide-react-native/icons/timer';
@@ -34,6 +35,12 @@ const ENTRY_TYPES = [
     title: 'Service work',
     description: 'Cleaning, a new pump, a repair',
     path: 'service-events/new',
+  },
+  {
+    icon: FileSpreadsheet,
+    title: 'Import a spreadsheet',
+    description: 'Earlier readings from a CSV or Excel file',
+    path: 'import',
   },
 ];
 

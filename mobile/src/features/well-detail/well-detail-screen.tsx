@@ -55,6 +55,7 @@ export function WellDetailScreen({ log }: { log: WellLog }) {
             label="Measure yield"
             onPress={() => openWellRoute('yield-calculator')}
           />
+          <Button grow variant="secondary" label="Report" onPress={() => openWellRoute('report')} />
         </Row>
       }
     >

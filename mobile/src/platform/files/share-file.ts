@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { SharedFile } from './services.ts';
+import { sanitizeFileName } from './file-name.ts';
+import type { SharedFile } from './types.ts';
 
 export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
   // The receiving app may read the file after the sheet closes, so the next share deletes it.
@@ -8,8 +9,7 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
   if (outputDirectory.exists) outputDirectory.delete();
   outputDirectory.create();
 
-  // name may contain a well's name, and thus path separators or other reserved characters.
-  const file = new File(outputDirectory, name.replace(/[/\\:*?"<>|#%]/g, '-'));
+  const file = new File(outputDirectory, sanitizeFileName(name));
   await file.write(content);
   await shareAsync(file.uri, { mimeType });
 }

@@ -1,0 +1,11 @@
+/** Opens the browser's file dialog. Resolves to an empty array when the user cancels. */
+export function selectFiles(
+  options: { accept?: string; multiple?: boolean } = {},
+): Promise<File[]> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file' }, options);
+    input.onchange = () => resolve(Array.from(input.files ?? []));
+    input.oncancel = () => resolve([]);
+    input.click();
+  });
+}

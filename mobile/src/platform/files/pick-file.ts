@@ -1,0 +1,11 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import type { PickedFile } from './types.ts';
+
+export async function pickFile(): Promise<PickedFile | undefined> {
+  // Providers disagree on the MIME type of CSV files, so a filter would hide valid ones.
+  const asset = (await getDocumentAsync()).assets?.[0];
+  if (!asset) return undefined;
+  const file = new File(asset.uri);
+  return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+}
