@@ -1,8 +1,8 @@
+import type { ChartLayout } from '@well/domain/charts';
 import { Fragment } from 'react';
 import { Line } from 'react-native-svg';
 import { PlotLabel } from '../../ui/plot.tsx';
 import { useColors } from '../../ui/theme/use-colors.ts';
-import type { ChartLayout } from './chart-layout.ts';
 
 export function ChartAxes({ layout }: { layout: ChartLayout }) {
   const colors = useColors();

@@ -1,11 +1,9 @@
-import type { Chart } from '@well/domain/charts';
+import { describeLines, describeOmissions, MIN_POINT_COUNT, type Chart } from '@well/domain/charts';
 import { sumBy } from 'es-toolkit';
 import { Card } from '../../ui/card.tsx';
 import { Text } from '../../ui/text.tsx';
-import { MIN_POINT_COUNT } from './chart-definitions.ts';
 import { ChartHeader } from './chart-header.tsx';
 import { MarkKey, ThresholdKey } from './chart-key.tsx';
-import { describeLines, describeOmissions } from './chart-text.ts';
 import { EmptyChart } from './empty-chart.tsx';
 import { TimeChart } from './time-chart.tsx';
 

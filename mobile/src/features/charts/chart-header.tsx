@@ -1,4 +1,4 @@
-import type { Chart } from '@well/domain/charts';
+import { CHART_DEFINITIONS, SERIES_STYLES, type Chart } from '@well/domain/charts';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -6,7 +6,6 @@ import { RADII, SPACING } from '../../ui/theme/metrics.ts';
 import { useColors } from '../../ui/theme/use-colors.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { QuantityFigure } from '../preferences/quantity-figure.tsx';
-import { CHART_DEFINITIONS, SERIES_STYLES } from './chart-definitions.ts';
 
 function Legend({ chart }: { chart: Chart }) {
   const colors = useColors();

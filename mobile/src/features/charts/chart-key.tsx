@@ -1,4 +1,10 @@
-import type { Chart } from '@well/domain/charts';
+import {
+  CHART_DEFINITIONS,
+  describeThreshold,
+  listMarkNotes,
+  THRESHOLD_DASHES,
+  type Chart,
+} from '@well/domain/charts';
 import type { ReactNode } from 'react';
 import Svg, { Line } from 'react-native-svg';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -6,9 +12,7 @@ import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/metrics.ts';
 import { useColors } from '../../ui/theme/use-colors.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
-import { CHART_DEFINITIONS, THRESHOLD_DASHES } from './chart-definitions.ts';
 import { MarkSymbol } from './chart-marks.tsx';
-import { describeThreshold, listMarkNotes } from './chart-text.ts';
 
 /** children is an SVG symbol centred on the origin. */
 function KeyEntry({ text, children }: { text: string; children: ReactNode }) {

@@ -1,7 +1,7 @@
+import { MARK_STYLES, type MarkKind } from '@well/domain/charts';
 import { Fragment } from 'react';
 import { Line, Path } from 'react-native-svg';
 import { useColors } from '../../ui/theme/use-colors.ts';
-import { MARK_STYLES, type MarkKind } from './chart-definitions.ts';
 import type { ChartTarget, Position } from './chart-targets.ts';
 
 export function MarkSymbol({ kind, x, y }: Position & { kind: MarkKind }) {

@@ -1,3 +1,4 @@
+import type { ChartLayout } from '@well/domain/charts';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -5,7 +6,6 @@ import { Text } from '../../ui/text.tsx';
 import { RADII, SPACING } from '../../ui/theme/metrics.ts';
 import { useColors } from '../../ui/theme/use-colors.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
-import type { ChartLayout } from './chart-layout.ts';
 import type { ChartTarget } from './chart-targets.ts';
 
 /** The cursor and the tooltip of the selected target. */

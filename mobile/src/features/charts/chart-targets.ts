@@ -1,16 +1,17 @@
-import type { Chart } from '@well/domain/charts';
+import {
+  CHART_DEFINITIONS,
+  MARK_ROW_HEIGHT,
+  MARK_STYLES,
+  SERIES_STYLES,
+  type Chart,
+  type ChartLayout,
+  type MarkKind,
+} from '@well/domain/charts';
 import { getLocalDate } from '@well/domain/records';
 import type { Formatter } from '@well/domain/units';
 import { minBy, uniqBy } from 'es-toolkit';
 import type { ColorName } from '../../ui/theme/colors.ts';
-import { SERVICE_EVENT_LABELS } from '../service-events/service-event-text.ts';
-import {
-  CHART_DEFINITIONS,
-  MARK_STYLES,
-  SERIES_STYLES,
-  type MarkKind,
-} from './chart-definitions.ts';
-import { MARK_ROW_HEIGHT, type ChartLayout } from './chart-layout.ts';
+import { SERVICE_EVENT_LABELS } from '@well/domain/text';
 
 /** A drag follows the time axis, and its height only decides between close targets. */
 const VERTICAL_DISTANCE_WEIGHT = 0.2;

@@ -1,4 +1,4 @@
-import type { Chart } from '@well/domain/charts';
+import { CHART_DEFINITIONS, MIN_POINT_COUNT, type Chart } from '@well/domain/charts';
 import { sumBy } from 'es-toolkit';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { Button } from '../../ui/button.tsx';
@@ -6,7 +6,6 @@ import { IconTile } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { MissingInputLink } from '../diagnostics/missing-input-link.tsx';
-import { CHART_DEFINITIONS, MIN_POINT_COUNT } from './chart-definitions.ts';
 
 type EmptyChartProps = { chart: Chart; wellId: string; onShowAll: () => void };
 

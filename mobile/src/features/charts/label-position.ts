@@ -1,6 +1,5 @@
-import type { ChartSeries } from '@well/domain/charts';
+import type { ChartLayout, ChartSeries } from '@well/domain/charts';
 import { range } from 'es-toolkit';
-import type { ChartLayout } from './chart-layout.ts';
 
 export const LABEL_SIZE = { width: 52, height: 16 };
 const SEARCH_STEP = 8;

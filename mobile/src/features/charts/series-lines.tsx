@@ -1,9 +1,12 @@
-import type { ChartPoint, ChartSeries } from '@well/domain/charts';
+import {
+  SERIES_STYLES,
+  type ChartLayout,
+  type ChartPoint,
+  type ChartSeries,
+} from '@well/domain/charts';
 import { memo } from 'react';
 import { LineChart } from 'react-native-gifted-charts';
 import { useColors } from '../../ui/theme/use-colors.ts';
-import { SERIES_STYLES } from './chart-definitions.ts';
-import type { ChartLayout } from './chart-layout.ts';
 
 /** More dots than this merge into a thick line. */
 const MAX_DOT_COUNT = 40;

@@ -1,10 +1,13 @@
-import type { Chart } from '@well/domain/charts';
+import {
+  THRESHOLD_DASHES,
+  THRESHOLD_LABELS,
+  type Chart,
+  type ChartLayout,
+} from '@well/domain/charts';
 import { Fragment } from 'react';
 import { Line, Rect } from 'react-native-svg';
 import { PlotLabel } from '../../ui/plot.tsx';
 import { useColors } from '../../ui/theme/use-colors.ts';
-import { THRESHOLD_DASHES, THRESHOLD_LABELS } from './chart-definitions.ts';
-import type { ChartLayout } from './chart-layout.ts';
 import { findLabelX, LABEL_SIZE } from './label-position.ts';
 
 /** A label that would cover a series is omitted, since the key below the plot repeats it. */

@@ -1,15 +1,13 @@
-import type { Chart } from '@well/domain/charts';
+import { createChartLayout, summarizeChart, type Chart } from '@well/domain/charts';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 import { Column } from '../../ui/layout.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { ChartAxes } from './chart-axes.tsx';
-import { createChartLayout } from './chart-layout.ts';
 import { ChartMarks } from './chart-marks.tsx';
 import { ChartSelection } from './chart-selection.tsx';
 import { findNearestTarget, listTargets, type ChartTarget } from './chart-targets.ts';
-import { summarizeChart } from './chart-text.ts';
 import { SelectionGestures } from './selection-gestures.tsx';
 import { SeriesLines } from './series-lines.tsx';
 import { ThresholdLines } from './threshold-lines.tsx';

@@ -5,6 +5,7 @@ import {
   STATE_LABELS,
   type Diagnosis,
 } from '@well/domain/diagnostics';
+import { DISCLAIMER_TITLE } from '@well/domain/text';
 import Clock from 'lucide-react-native/icons/clock';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { Badge } from '../../ui/badge.tsx';
@@ -14,7 +15,6 @@ import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { QuantityFigure } from '../preferences/quantity-figure.tsx';
-import { DISCLAIMER_TITLE } from '../welcome/disclaimer.ts';
 import { MissingInputLink } from './missing-input-link.tsx';
 import { STATE_TONES } from './state-tones.ts';
 import { ThresholdGauge } from './threshold-gauge.tsx';

@@ -1,5 +1,6 @@
 import type { LevelReading } from '@well/domain/acoustics';
 import type { TapeCheck } from '@well/domain/tape-check';
+import { describeTapeCorrection } from '@well/domain/text';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
 import { useServices } from '../../platform/services-context.ts';
@@ -8,7 +9,6 @@ import { Card } from '../../ui/card.tsx';
 import { Column, Divider } from '../../ui/layout.tsx';
 import { LinkRow, ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
-import { describeTapeCorrection } from '../measurements/measurement-text.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import type { MeterController } from './meter-controller.ts';
 import type { FinishedState } from './meter-states.ts';

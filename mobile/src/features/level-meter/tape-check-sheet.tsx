@@ -1,6 +1,7 @@
 import type { MeasurementSettings } from '@well/domain/acoustics';
 import { LIMITS, type Well } from '@well/domain/records';
 import { evaluateTapeCheck, type TapeCheck } from '@well/domain/tape-check';
+import { describeTapeCorrection } from '@well/domain/text';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDatabase } from '../../database/database-context.ts';
@@ -11,7 +12,6 @@ import { useAsyncAction } from '../common/use-async-action.ts';
 import { FormNumberField } from '../forms/form-number-field.tsx';
 import type { NumberValue } from '../forms/form-values.ts';
 import { SaveFooter } from '../forms/save-footer.tsx';
-import { describeTapeCorrection } from '../measurements/measurement-text.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 
 function TapeCheckNotice({ check }: { check: TapeCheck }) {

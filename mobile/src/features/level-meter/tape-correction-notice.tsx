@@ -1,11 +1,11 @@
 import type { Well } from '@well/domain/records';
+import { describeTapeCorrection } from '@well/domain/text';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useDatabase } from '../../database/database-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { useAsyncAction } from '../common/use-async-action.ts';
 import { WriteErrorNotice } from '../common/write-error-notice.tsx';
-import { describeTapeCorrection } from '../measurements/measurement-text.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 
 type TapeCorrectionNoticeProps = {

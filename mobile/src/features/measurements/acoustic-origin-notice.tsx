@@ -1,8 +1,8 @@
 import type { Measurement } from '@well/domain/records';
+import { describeTapeCorrection } from '@well/domain/text';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import { Notice } from '../../ui/notice.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
-import { describeTapeCorrection } from './measurement-text.ts';
 
 export function AcousticOriginNotice({ measurement }: { measurement: Measurement }) {
   const formatter = useFormatter();

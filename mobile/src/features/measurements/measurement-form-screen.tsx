@@ -5,6 +5,7 @@ import {
   type Measurement,
   type Well,
 } from '@well/domain/records';
+import { KIND_LABELS } from '@well/domain/text';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useForm, useWatch } from 'react-hook-form';
@@ -26,7 +27,6 @@ import {
   convertToMeasurementDraft,
   createMeasurementFormValues,
 } from './measurement-form-values.ts';
-import { KIND_LABELS } from './measurement-text.ts';
 import { MeasurementValueFields } from './measurement-value-fields.tsx';
 import { useSaveMeasurement } from './use-save-measurement.tsx';
 

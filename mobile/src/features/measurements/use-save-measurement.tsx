@@ -1,12 +1,12 @@
 import { findPlausibilityWarning, type PlausibilityWarning } from '@well/domain/geometry';
 import type { Measurement, RecordContent, Well } from '@well/domain/records';
+import { KIND_LABELS } from '@well/domain/text';
 import { useState } from 'react';
 import { firstValueFrom } from 'rxjs';
 import { useDatabase } from '../../database/database-context.ts';
 import { useSnackbar } from '../../ui/snackbar.tsx';
 import { useAsyncAction } from '../common/use-async-action.ts';
 import { WellPickerSheet } from '../wells/well-picker-sheet.tsx';
-import { KIND_LABELS } from './measurement-text.ts';
 import { PlausibilitySheet } from './plausibility-sheet.tsx';
 
 export type MeasurementDraft = Omit<RecordContent<Measurement>, 'wellId'>;

@@ -7,6 +7,7 @@ import {
   type ServiceEventKind,
   type Well,
 } from '@well/domain/records';
+import { SERVICE_EVENT_HINTS, SERVICE_EVENT_LABELS } from '@well/domain/text';
 import Trash from 'lucide-react-native/icons/trash';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDatabase } from '../../database/database-context.ts';
@@ -25,7 +26,6 @@ import { FormTimestampField } from '../forms/form-timestamp-field.tsx';
 import { toOptionalText, type NumberValue } from '../forms/form-values.ts';
 import { SaveFooter } from '../forms/save-footer.tsx';
 import { useDiscardGuard } from '../forms/use-discard-guard.tsx';
-import { SERVICE_EVENT_HINTS, SERVICE_EVENT_LABELS } from './service-event-text.ts';
 
 const KIND_OPTIONS = SERVICE_EVENT_KINDS.map((value) => ({
   value,

@@ -1,3 +1,4 @@
+import { DISCLAIMER_TEXT, DISCLAIMER_TITLE } from '@well/domain/text';
 import { useRouter } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -11,7 +12,6 @@ import { Text } from '../../ui/text.tsx';
 import { AccountSection } from '../account/account-section.tsx';
 import { DeleteDataRow } from '../account/delete-data-row.tsx';
 import { OrphanedWellNotice } from '../account/orphaned-well-notice.tsx';
-import { DISCLAIMER_TEXT, DISCLAIMER_TITLE } from '../welcome/disclaimer.ts';
 import { UnitsSection } from './units-section.tsx';
 
 export function SettingsScreen() {

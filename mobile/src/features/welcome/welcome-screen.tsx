@@ -1,3 +1,4 @@
+import { DISCLAIMER_TEXT, DISCLAIMER_TITLE } from '@well/domain/text';
 import { useWindowDimensions } from 'react-native';
 import { useServices } from '../../platform/services-context.ts';
 import { canSignIn } from '../../sync/session/sign-in.ts';
@@ -12,7 +13,6 @@ import { SignInButton } from '../account/sign-in-button.tsx';
 import { useAsyncAction } from '../common/use-async-action.ts';
 import { WriteErrorNotice } from '../common/write-error-notice.tsx';
 import { WellCrossSection } from '../wells/well-cross-section.tsx';
-import { DISCLAIMER_TEXT, DISCLAIMER_TITLE } from './disclaimer.ts';
 
 const ILLUSTRATED_WELL = {
   totalDepthM: 40,

@@ -1,16 +1,16 @@
 import type { Measurement } from '@well/domain/records';
+import {
+  describeMethod,
+  formatMeasurementValue,
+  KIND_LABELS,
+  listQualifiers,
+} from '@well/domain/text';
 import { useRouter } from 'expo-router';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Timer from 'lucide-react-native/icons/timer';
 import { useServices } from '../../platform/services-context.ts';
-import {
-  describeMethod,
-  formatMeasurementValue,
-  KIND_LABELS,
-  listQualifiers,
-} from '../measurements/measurement-text.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { LogRow } from './log-row.tsx';
 

@@ -1,11 +1,10 @@
 import type { ServiceEvent } from '@well/domain/records';
+import { describeCleaningEffect, SERVICE_EVENT_LABELS } from '@well/domain/text';
 import type { CleaningEffect } from '@well/domain/yield';
 import { useRouter } from 'expo-router';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useServices } from '../../platform/services-context.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
-import { describeCleaningEffect } from '../service-events/cleaning-text.ts';
-import { SERVICE_EVENT_LABELS } from '../service-events/service-event-text.ts';
 import { LogRow } from './log-row.tsx';
 
 export function ServiceEventRow({

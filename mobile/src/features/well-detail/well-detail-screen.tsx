@@ -1,3 +1,4 @@
+import { describeWell } from '@well/domain/text';
 import { useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
@@ -13,7 +14,6 @@ import { useDiagnoses } from '../diagnostics/use-diagnoses.ts';
 import { PhotosTab } from '../photos/photos-tab.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import type { WellLog } from '../wells/well-loader.tsx';
-import { describeWell } from '../wells/well-text.ts';
 import { LogTab } from './log-tab.tsx';
 import { WellOverview } from './well-overview.tsx';
 

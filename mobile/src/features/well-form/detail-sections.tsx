@@ -1,11 +1,11 @@
 import { LIMITS, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@well/domain/records';
+import { WELL_TYPE_LABELS } from '@well/domain/text';
 import { FieldRow } from '../../ui/field.tsx';
 import { Section } from '../../ui/section.tsx';
 import { FormChoiceField } from '../forms/form-choice-fields.tsx';
 import { FormDateField } from '../forms/form-date-field.tsx';
 import { FormNumberField } from '../forms/form-number-field.tsx';
 import { FormTextField } from '../forms/form-text-field.tsx';
-import { WELL_TYPE_LABELS } from '../wells/well-text.ts';
 import { DepthField } from './depth-field.tsx';
 import type { WellForm } from './well-form-values.ts';
 

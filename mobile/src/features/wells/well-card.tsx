@@ -1,5 +1,6 @@
 import { getLocalDate } from '@well/domain/records';
 import type { WellSummary } from '@well/domain/summary';
+import { describeWell, formatMeasurementValue, listQualifiers } from '@well/domain/text';
 import { useRouter } from 'expo-router';
 import type { WellListItem } from '../../database/types.ts';
 import { useServices } from '../../platform/services-context.ts';
@@ -12,10 +13,8 @@ import { Touchable } from '../../ui/touchable.tsx';
 import { useIsPending } from '../account/account-context.ts';
 import { PendingBadge } from '../account/sync-badge.tsx';
 import { getWellStatus } from '../diagnostics/well-status.ts';
-import { formatMeasurementValue, listQualifiers } from '../measurements/measurement-text.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { Sparkline } from './sparkline.tsx';
-import { describeWell } from './well-text.ts';
 
 const UNMEASURED_STATUS = {
   tone: 'neutral',

@@ -1,4 +1,5 @@
 import type { Well } from '@well/domain/records';
+import { describeWell } from '@well/domain/text';
 import { useIsFocused, useRouter } from 'expo-router';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Plus from 'lucide-react-native/icons/plus';
@@ -14,7 +15,6 @@ import { QueryFallback } from '../common/query-fallback.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { useWellList } from './use-well-list.ts';
 import { searchWells } from './well-search.ts';
-import { describeWell } from './well-text.ts';
 
 const MAX_ROW_COUNT = 6;
 

@@ -1,5 +1,5 @@
-import type { Well } from '@well/domain/records';
-import type { Formatter } from '@well/domain/units';
+import type { Well } from '../records/index.ts';
+import type { Formatter } from '../units/index.ts';
 
 export const WELL_TYPE_LABELS = { private: 'Private', industrial: 'Industrial' };
 

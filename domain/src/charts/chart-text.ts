@@ -1,8 +1,8 @@
-import type { Chart, ChartSeries, ChartThreshold } from '@well/domain/charts';
-import { parseWallClockTime } from '@well/domain/records';
-import type { Formatter, Quantity } from '@well/domain/units';
+import type { Chart, ChartSeries, ChartThreshold } from './types.ts';
+import { parseWallClockTime } from '../records/index.ts';
+import type { Formatter, Quantity } from '../units/index.ts';
 import { format } from 'date-fns';
-import { SERVICE_EVENT_LABELS } from '../service-events/service-event-text.ts';
+import { formatCount, SERVICE_EVENT_LABELS } from '../text/index.ts';
 import {
   CHART_DEFINITIONS,
   MARK_STYLES,
@@ -12,10 +12,6 @@ import {
 } from './chart-definitions.ts';
 
 const MAX_LISTED_EVENT_COUNT = 3;
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 export function describeThreshold(
   { severity, value, baselineRatio, seasonAt }: ChartThreshold,

@@ -1,5 +1,5 @@
-import type { Measurement, MeasurementKind } from '@well/domain/records';
-import type { Formatter } from '@well/domain/units';
+import type { Measurement, MeasurementKind } from '../records/index.ts';
+import type { Formatter } from '../units/index.ts';
 
 export const KIND_LABELS: Record<MeasurementKind, string> = {
   static_level: 'Static level',

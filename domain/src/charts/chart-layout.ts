@@ -1,5 +1,5 @@
-import type { Chart } from '@well/domain/charts';
-import type { Formatter } from '@well/domain/units';
+import type { Chart } from './types.ts';
+import type { Formatter } from '../units/index.ts';
 import { scaleLinear } from 'd3-scale';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { CHART_DEFINITIONS } from './chart-definitions.ts';

@@ -1,4 +1,4 @@
-import type { ServiceEventKind } from '@well/domain/records';
+import type { ServiceEventKind } from '../records/index.ts';
 
 export const SERVICE_EVENT_LABELS: Record<ServiceEventKind, string> = {
   cleaning: 'Cleaning',

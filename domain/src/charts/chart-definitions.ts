@@ -1,7 +1,6 @@
-import type { ChartKind, SeriesKind } from '@well/domain/charts';
-import type { MissingInput } from '@well/domain/diagnostics';
-import type { Quantity } from '@well/domain/units';
-import type { ColorName } from '../../ui/theme/colors.ts';
+import type { ChartKind, SeriesKind } from './types.ts';
+import type { MissingInput } from '../diagnostics/index.ts';
+import type { Quantity } from '../units/index.ts';
 
 export const MIN_POINT_COUNT = 2;
 
@@ -43,12 +42,12 @@ export const CHART_DEFINITIONS: Record<ChartKind, ChartDefinition> = {
   },
 };
 
-export const SERIES_STYLES: Record<SeriesKind, { label: string; color: ColorName }> = {
+export const SERIES_STYLES = {
   static_level: { label: 'Static', color: 'water' },
   dynamic_level: { label: 'Dynamic', color: 'dynamicSeries' },
   specific_yield: { label: 'Specific yield', color: 'yieldSeries' },
   depth: { label: 'Depth', color: 'silt' },
-};
+} as const satisfies Record<SeriesKind, { label: string; color: string }>;
 
 /** Marks have a time but no value. Each path is centred on the origin. */
 export const MARK_STYLES = {

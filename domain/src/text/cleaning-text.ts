@@ -1,5 +1,5 @@
-import type { Formatter } from '@well/domain/units';
-import type { CleaningEffect } from '@well/domain/yield';
+import type { Formatter } from '../units/index.ts';
+import type { CleaningEffect } from '../yield/index.ts';
 
 export function describeCleaningEffect(
   { before, after }: CleaningEffect,
