@@ -4,6 +4,7 @@ import type { MigrationStrategies, RxCollection, RxDatabase } from 'rxdb';
 import { createDocumentStore, type DocumentStore } from './document-store.ts';
 import { migrateCollection } from './migration.ts';
 import {
+  DEVICE_SETTINGS_SCHEMA,
   RECORD_SCHEMA,
   SUMMARY_SCHEMA,
   SYNC_PROGRESS_SCHEMA,
@@ -53,6 +54,10 @@ export function openSummaryStore(rxDatabase: RxDatabase) {
   return openStore(rxDatabase, 'summaries', SUMMARY_SCHEMA);
 }
 
+export function openDeviceSettingsStore(rxDatabase: RxDatabase) {
+  return openStore(rxDatabase, 'deviceSettings', DEVICE_SETTINGS_SCHEMA);
+}
+
 /** Returns a store without its record type, for code that treats all collections alike. */
 export function getRecordStore(stores: Stores, name: CollectionName): RecordStore<RecordMetadata> {
   return stores[name] as unknown as RecordStore<RecordMetadata>;
@@ -65,6 +70,7 @@ export async function openStores(rxDatabase: RxDatabase) {
     serviceEvents: await openRecordStore<ServiceEvent>(rxDatabase, 'serviceEvents'),
     photos: await openRecordStore<Photo>(rxDatabase, 'photos'),
     settings: await openRecordStore<SettingRecord>(rxDatabase, 'settings'),
+    deviceSettings: await openDeviceSettingsStore(rxDatabase),
     summaries: await openSummaryStore(rxDatabase),
     syncProgress: await openStore(rxDatabase, 'syncProgress', SYNC_PROGRESS_SCHEMA),
   };

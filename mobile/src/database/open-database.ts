@@ -1,6 +1,7 @@
 import type { RxDatabase } from 'rxdb';
 import { connect, exhaustMap, merge, ReplaySubject, takeUntil } from 'rxjs';
 import type { Services } from '../platform/services.ts';
+import { createDeviceSettingsRepository, moveGuestDeviceSettings } from './device-settings.ts';
 import { moveGuestData } from './guest-data.ts';
 import { createPhotoImportQueue } from './photo-import-queue.ts';
 import { purgeExpiredRecords, purgeOrphanedPhotoFiles } from './purge.ts';
@@ -49,6 +50,7 @@ function createDatabase(
     photoFiles,
     replica,
     settings: createSettingsRepository(replica),
+    deviceSettings: createDeviceSettingsRepository(replica),
     observeWellList: () =>
       observeCachedWellList(stores, summaryCache).pipe(
         // Polling starts at the first emission, so it never delays that emission.
@@ -74,6 +76,7 @@ export async function openDatabase(services: DatabaseServices, userId?: string):
     const replica = await openReplica(rxDatabase, services, userId);
     if (guestDatabase) {
       await moveGuestData(guestDatabase, services.photoFiles.getDirectory(), replica);
+      await moveGuestDeviceSettings(guestDatabase, replica);
     }
     return createDatabase(rxDatabase, replica, services, isGuest);
   } catch (error) {

@@ -102,11 +102,22 @@ export function createRecordWriter<StoredRecord extends RecordMetadata>(
     await replaceDocument(previous, buildDocument({}, deleted, previous));
   }
 
+  async function markManyDeleted(ids: string[]): Promise<void> {
+    const writes = (await store.findByIds([...new Set(ids)]))
+      .filter(({ isDeleted }) => !isDeleted)
+      .map((previous) => ({ previous, document: buildDocument({}, true, previous) }));
+    await summaryCache.writeAndRefresh(
+      writes.map(({ document }) => document.wellId),
+      () => store.writeDocuments(writes),
+    );
+  }
+
   return {
     insert: (content, beforeWrite) => writeQueue.runTask(() => insertRecord(content, beforeWrite)),
     insertMany: (contents) => writeQueue.runTask(() => insertRecords(contents)),
     update: (id, changes) => writeQueue.runTask(() => updateRecord(id, changes)),
     markDeleted: (id) => writeQueue.runTask(() => setDeleted(id, true)),
+    markManyDeleted: (ids) => writeQueue.runTask(() => markManyDeleted(ids)),
     restore: (id) => writeQueue.runTask(() => setDeleted(id, false)),
   };
 }

@@ -94,3 +94,15 @@ export const SYNC_PROGRESS_SCHEMA: DocumentSchema<SyncProgressDocument> = {
   properties: { id: ID_PROPERTY, progress: { type: 'object' } },
   required: ['id', 'progress'],
 };
+
+/** The settings that are never synced. */
+export type DeviceSettings = { reportLogoDataUri?: string };
+
+export type DeviceSettingsDocument = { id: string; settings: DeviceSettings };
+
+export const DEVICE_SETTINGS_SCHEMA: DocumentSchema<DeviceSettingsDocument> = {
+  type: 'object',
+  primaryKey: 'id',
+  properties: { id: ID_PROPERTY, settings: { type: 'object' } },
+  required: ['id', 'settings'],
+};

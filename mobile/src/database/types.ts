@@ -9,6 +9,7 @@ import type {
 } from '@well/domain/records';
 import type { WellSummary } from '@well/domain/summary';
 import type { Observable } from 'rxjs';
+import type { DeviceSettingsRepository } from './device-settings.ts';
 import type { PhotoFiles } from './photo-files.ts';
 import type { PhotoImportQueue } from './photo-import-queue.ts';
 import type { Replica } from './replica.ts';
@@ -25,6 +26,8 @@ export type RecordWriter<StoredRecord extends RecordMetadata> = {
   /** A key with the value undefined removes that field; an absent key keeps it. */
   update: (id: string, changes: Partial<RecordContent<StoredRecord>>) => Promise<StoredRecord>;
   markDeleted: (id: string) => Promise<void>;
+  /** Marks all records or none. It ignores an id that is unknown or already deleted. */
+  markManyDeleted: (ids: string[]) => Promise<void>;
   /** Reverts markDeleted. */
   restore: (id: string) => Promise<void>;
 };
@@ -49,12 +52,13 @@ export type Database = {
   photos: Omit<WellRecordRepository<Photo>, 'insert' | 'insertMany'>;
   photoImports: PhotoImportQueue;
   photoFiles: Pick<PhotoFiles, 'findUri' | 'observeUri' | 'readBytes'>;
-  /** For the sync engine only. */
+  /** For the sync engine, the export and the restore only. */
   replica: Replica;
   settings: {
     observe: () => Observable<Settings>;
     update: (changes: Settings) => Promise<void>;
   };
+  deviceSettings: DeviceSettingsRepository;
   /** Emits every well with its cached summary, in no particular order. */
   observeWellList: () => Observable<WellListItem[]>;
   close: () => Promise<void>;

@@ -1,0 +1,72 @@
+import type { RxDatabase } from 'rxdb';
+import { map, startWith, switchMap, type Observable } from 'rxjs';
+import { object, string, type ObjectSchema } from 'yup';
+import { openDeviceSettingsStore } from './collections.ts';
+import type { DocumentStore } from './document-store.ts';
+import type { Replica } from './replica.ts';
+import type { DeviceSettings, DeviceSettingsDocument } from './schemas.ts';
+import { validateFields } from './validation.ts';
+
+const DOCUMENT_ID = 'settings';
+const IMAGE_PREFIX_PATTERN = /^data:image\/(png|jpeg);base64,/;
+
+function isImageDataUri(uri: string): boolean {
+  const payload = uri.replace(IMAGE_PREFIX_PATTERN, '');
+  return payload !== uri && !/[^A-Za-z0-9+/=]/.test(payload);
+}
+
+export const deviceSettingsSchema: ObjectSchema<DeviceSettings> = object({
+  // The value becomes an image source in the report's HTML, which must load nothing remote.
+  reportLogoDataUri: string().test(
+    'imageDataUri',
+    '${path} must be a base64 data URI of a PNG or JPEG image',
+    (value) => value === undefined || isImageDataUri(value),
+  ),
+})
+  .noUnknown()
+  .strict();
+
+export type DeviceSettingsRepository = {
+  observe: () => Observable<DeviceSettings>;
+  /** A key with the value undefined removes that setting; an absent key keeps it. */
+  update: (changes: DeviceSettings) => Promise<void>;
+};
+
+async function writeSettings(
+  store: DocumentStore<DeviceSettingsDocument>,
+  mergeSettings: (stored?: DeviceSettings) => DeviceSettings,
+): Promise<void> {
+  const [previous] = await store.findByIds([DOCUMENT_ID]);
+  const settings = validateFields(deviceSettingsSchema, mergeSettings(previous?.settings));
+  await store.writeDocuments([{ previous, document: { id: DOCUMENT_ID, settings } }]);
+}
+
+export function createDeviceSettingsRepository({
+  stores: { deviceSettings: store },
+  writeQueue,
+}: Replica): DeviceSettingsRepository {
+  return {
+    observe: () =>
+      store.observeChanges().pipe(
+        startWith(null),
+        switchMap(() => store.findByIds([DOCUMENT_ID])),
+        map(([document]) => document?.settings ?? {}),
+      ),
+    update: (changes) =>
+      writeQueue.runTask(() => writeSettings(store, (stored) => ({ ...stored, ...changes }))),
+  };
+}
+
+/** A setting that the account already has wins. It is safe to repeat. */
+export async function moveGuestDeviceSettings(guestDatabase: RxDatabase, account: Replica) {
+  const guestStore = await openDeviceSettingsStore(guestDatabase);
+  const [guest] = await guestStore.findByIds([DOCUMENT_ID]);
+  if (guest !== undefined) {
+    await writeSettings(account.stores.deviceSettings, (stored) => ({
+      ...guest.settings,
+      ...stored,
+    }));
+    await guestStore.purgeDocuments([guest]);
+  }
+  await guestStore.close();
+}

@@ -1,0 +1,37 @@
+import { firstValueFrom } from 'rxjs';
+import { afterEach, beforeEach, expect, it } from 'vitest';
+import type { Database } from '../../mobile/src/database/types.ts';
+import { createDatabaseTestContext, type DatabaseTestContext } from '../support/test-database.ts';
+
+let context: DatabaseTestContext;
+let database: Database;
+
+beforeEach(async () => {
+  context = createDatabaseTestContext();
+  database = await context.openDatabase();
+});
+afterEach(() => context.dispose());
+
+const LOGO = { reportLogoDataUri: 'data:image/png;base64,AAAA' };
+const readSettings = ({ deviceSettings }: Database) => firstValueFrom(deviceSettings.observe());
+
+it('moves the logo of the guest into the account', async () => {
+  await database.deviceSettings.update(LOGO);
+
+  expect(await readSettings(await context.openDatabase('owner'))).toEqual(LOGO);
+  expect(await readSettings(await context.openDatabase())).toEqual({});
+});
+
+it('removes a setting whose value is undefined', async () => {
+  await database.deviceSettings.update(LOGO);
+
+  await database.deviceSettings.update({ reportLogoDataUri: undefined });
+
+  expect(await readSettings(database)).toStrictEqual({});
+});
+
+it('rejects a logo that is not an image data URI', async () => {
+  const update = database.deviceSettings.update({ reportLogoDataUri: 'file:///logo.png' });
+
+  await expect(update).rejects.toThrow('must be a base64 data URI');
+});
