@@ -66,6 +66,11 @@ it.each([
   ],
   ['isDeleted', () => store.findByFields({ isDeleted: true }), 'wellId,id (<expr>=? AND <expr>=?)'],
   [
+    'syncState',
+    () => store.findByFields({ syncState: 'pending' }),
+    'syncState,wellId,id (<expr>=? AND <expr>=?)',
+  ],
+  [
     'write time',
     () =>
       getChangedDocumentsSince(rxDatabase.collections.records!.storageInstance, 10, {

@@ -56,7 +56,11 @@ export const RECORD_SCHEMA: DocumentSchema<RecordDocument> = {
     replacementId: ID_PROPERTY,
   },
   required: ['id', 'wellId', 'isDeleted', 'record', 'syncState'],
-  indexes: [['isDeleted', 'wellId'], ['syncState']],
+  // wellId keeps the entries of one batch on few index pages; ordered by id, they would touch all.
+  indexes: [
+    ['isDeleted', 'wellId'],
+    ['syncState', 'wellId'],
+  ],
 };
 
 export type SummaryDocument = {

@@ -9,6 +9,8 @@ const PRAGMAS = [
   'PRAGMA fullfsync = ON',
   // Overwrites the content of purged records.
   'PRAGMA secure_delete = ON',
+  // Up to 16 MB. The primary key index of 50,000 records exceeds the default of 2 MB.
+  'PRAGMA cache_size = -16000',
 ];
 
 export type Connection = {
