@@ -18,6 +18,7 @@ export function createRecordDocument<StoredRecord extends RecordMetadata>(
     isDeleted: record.deleted,
     record,
     syncState,
+    isRestored: syncState === 'synced' ? undefined : previous?.isRestored,
     uploadState: previous?.uploadState,
   };
 }

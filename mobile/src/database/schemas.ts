@@ -32,6 +32,8 @@ export type RecordDocument<StoredRecord extends RecordMetadata = RecordMetadata>
   rejectionMessage?: string;
   /** Present from a local write until the server acknowledges it. */
   writeTiming?: WriteTiming;
+  /** True from a restore of an archive until the server acknowledges the record. */
+  isRestored?: boolean;
   /** Photos only: the result of the latest transfer of the file. */
   uploadState?: 'uploaded' | 'quota_exceeded' | 'other';
   /** Wells only: what the server holds for a well whose unsynced records await the user's choice. */
@@ -51,6 +53,7 @@ export const RECORD_SCHEMA: DocumentSchema<RecordDocument> = {
     syncState: { type: 'string', maxLength: 8 },
     rejectionMessage: { type: 'string' },
     writeTiming: { type: 'object' },
+    isRestored: { type: 'boolean' },
     uploadState: { type: 'string' },
     orphanState: { type: 'string' },
     replacementId: ID_PROPERTY,
