@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './test/browser/support/find-chromium.ts';
+import { LAUNCH_OPTIONS } from './test/browser/support/launch-options.ts';
 
 // Runs with different ports share no directory, so they can be concurrent.
 const port = Number(process.env.BROWSER_TEST_PORT ?? 8090);
@@ -29,16 +29,7 @@ export default defineConfig({
     reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-        '--disable-quic',
-        '--disable-gpu',
-      ],
-    },
+    launchOptions: LAUNCH_OPTIONS,
   },
   webServer: {
     command: [

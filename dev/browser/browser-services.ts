@@ -10,7 +10,9 @@ import { createFakeNetwork } from '../fakes/fake-network.ts';
 import { createFakeIdTokenRequester, injectOfflineFailures } from '../fakes/fake-sign-in.ts';
 import { injectWriteFailures } from '../fakes/write-failures.ts';
 import { DateTimeDialog } from './date-time-dialog.tsx';
-import { downloadFile } from './download-file.ts';
+import { createImageDataUri } from './encode-image.ts';
+import { HtmlView } from './html-view.tsx';
+import { createBrowserPdfPrinter, printOrDownloadFile } from './pdf-printer.ts';
 import { createBrowserPhotoFileStore } from './photo-file-store.ts';
 import { createBrowserPhotoPicker } from './photo-picker.ts';
 import { pickFile } from './pick-file.ts';
@@ -47,8 +49,10 @@ export function createBrowserServices(controls: DevControls): Services {
     requestGoogleIdToken: createFakeIdTokenRequester(controls),
     photoPicker: createBrowserPhotoPicker(controls),
     photoFiles: createBrowserPhotoFileStore(),
-    shareFile: downloadFile,
-    saveFile: (file) => downloadFile(file).then(() => true),
+    createImageDataUri,
+    pdfPrinter: createBrowserPdfPrinter(controls),
+    shareFile: printOrDownloadFile,
+    saveFile: (file) => printOrDownloadFile(file).then(() => true),
     pickFile,
     openSystemSettings: () => {
       if (window.confirm('System settings: allow the microphone, location and camera?')) {
@@ -67,6 +71,7 @@ export function createBrowserServices(controls: DevControls): Services {
     acquireWakeLock: () => () => undefined,
     logError: (error) => console.warn(error),
     ImageView,
+    HtmlView,
     DateTimePicker: DateTimeDialog,
   };
 }

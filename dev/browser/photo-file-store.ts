@@ -1,20 +1,8 @@
-import { MAX_PHOTO_SIDE_PX, PHOTO_JPEG_QUALITY } from '@well/domain/records';
+import { MAX_PHOTO_SIDE_PX } from '@well/domain/records';
 import type { PhotoDirectory, PhotoFileStore } from '../../mobile/src/platform/photos/types.ts';
+import { createImageDataUri } from './encode-image.ts';
 
 const PATH_PREFIX = '/photos/';
-
-async function encodeJpeg(sourceUri: string): Promise<Blob> {
-  const image = new Image();
-  image.src = sourceUri;
-  await image.decode();
-  const scale = Math.min(1, MAX_PHOTO_SIDE_PX / Math.max(image.width, image.height));
-  const canvas = new OffscreenCanvas(
-    Math.ceil(image.width * scale),
-    Math.ceil(image.height * scale),
-  );
-  canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
-  return canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_JPEG_QUALITY });
-}
 
 function getDirectory(userId = 'guest'): PhotoDirectory {
   const cacheName = `photos-${userId}`;
@@ -23,7 +11,12 @@ function getDirectory(userId = 'guest'): PhotoDirectory {
   return {
     async importImage(photoId, sourceUri) {
       const cache = await openCache();
-      await cache.put(PATH_PREFIX + photoId, new Response(await encodeJpeg(sourceUri)));
+      const dataUri = await createImageDataUri(sourceUri, {
+        mimeType: 'image/jpeg',
+        maxSidePx: MAX_PHOTO_SIDE_PX,
+      });
+      const response = await fetch(dataUri);
+      await cache.put(PATH_PREFIX + photoId, new Response(await response.blob()));
     },
     async findUri(photoId) {
       const cache = await openCache();

@@ -4,8 +4,8 @@ import { createFakePermission } from '../fakes/fake-permission.ts';
 import { SAMPLE_IMAGES } from '../sample-data/sample-images.ts';
 import { selectFiles } from './select-files.ts';
 
-async function selectImageFiles(): Promise<PickedImage[]> {
-  const files = await selectFiles({ accept: 'image/*', multiple: true });
+async function selectImageFiles({ multiple = true } = {}): Promise<PickedImage[]> {
+  const files = await selectFiles({ accept: 'image/*', multiple });
   return files.map((file) => ({ uri: URL.createObjectURL(file) }));
 }
 
@@ -21,6 +21,7 @@ export function createBrowserPhotoPicker(controls: DevControls): PhotoPicker {
   return {
     cameraPermission: createFakePermission(controls, 'camera'),
     pickImages: (source) => (source === 'camera' ? captureSampleImage() : selectImageFiles()),
+    pickSingleImage: async () => (await selectImageFiles({ multiple: false }))[0],
     recoverSelection: () => Promise.resolve(undefined),
   };
 }

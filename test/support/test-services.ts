@@ -16,6 +16,7 @@ import type {
 } from '../../mobile/src/platform/services.ts';
 import { createMemorySecureStore } from './memory-secure-store.ts';
 import { TestDateTimePicker } from './test-date-time-picker.tsx';
+import { TestHtmlView } from './test-html-view.tsx';
 
 const DEFAULT_LOCALE: DeviceLocale = {
   regionCode: 'GB',
@@ -69,9 +70,13 @@ export function createTestServices(
     photoPicker: {
       cameraPermission: createFakePermission(controls, 'camera'),
       pickImages: async (source) => [{ uri: `file:///cache/${source}.jpg` }],
+      pickSingleImage: async () => ({ uri: 'file:///cache/logo.png' }),
       recoverSelection: async () => undefined,
       ...options.photoPicker,
     },
+    createImageDataUri: async (uri, { mimeType }) => `data:${mimeType};base64,${btoa(uri)}`,
+    // Returns the HTML itself. chromium-printer.ts prints a real PDF.
+    pdfPrinter: { engine: 'chromium', printHtml: async (html) => Buffer.from(html) },
     async shareFile(file) {
       sideEffects.sharedFiles.push(file);
     },
@@ -93,6 +98,7 @@ export function createTestServices(
       };
     },
     ImageView,
+    HtmlView: TestHtmlView,
     DateTimePicker: TestDateTimePicker,
   };
   return { services, controls, audio, sideEffects };

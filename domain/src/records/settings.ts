@@ -1,8 +1,10 @@
 import { object, string, type ObjectSchema } from 'yup';
 import { timestampSchema } from './field-schemas.ts';
+import { MAX_NAME_LENGTH } from './limits.ts';
 
 export const UNIT_SYSTEMS = ['metric', 'us'] as const;
 export const FLOW_UNITS = ['m3h', 'lpm', 'gpm'] as const;
+export const MAX_CONTACT_LINE_LENGTH = 160;
 
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 export type FlowUnit = (typeof FLOW_UNITS)[number];
@@ -12,12 +14,16 @@ export type Settings = {
   unitSystem?: UnitSystem;
   defaultFlowUnit?: FlowUnit;
   disclaimerAcceptedAt?: string;
+  reportFirmName?: string;
+  reportContactLine?: string;
 };
 
 export const settingsSchema: ObjectSchema<Settings> = object({
   unitSystem: string().oneOf(UNIT_SYSTEMS),
   defaultFlowUnit: string().oneOf(FLOW_UNITS),
   disclaimerAcceptedAt: timestampSchema,
+  reportFirmName: string().max(MAX_NAME_LENGTH),
+  reportContactLine: string().max(MAX_CONTACT_LINE_LENGTH),
 })
   .noUnknown()
   .strict();

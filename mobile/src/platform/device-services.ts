@@ -10,11 +10,14 @@ import { generateId } from './generate-id.ts';
 import { createGoogleIdTokenRequester } from './google-sign-in.ts';
 import { playHaptic } from './haptics.ts';
 import { computeSha256 } from './hash.ts';
+import { HtmlView } from './html-view.tsx';
 import { ImageView } from './image-view.tsx';
 import { getDeviceLocale } from './locale.ts';
 import { locationService } from './location.ts';
 import { logError } from './log-error.ts';
 import { createNetworkService } from './network.ts';
+import { pdfPrinter } from './pdf-printer.ts';
+import { createImageDataUri } from './photos/encode-image.ts';
 import { photoFileStore } from './photos/photo-file-store.ts';
 import { photoPicker } from './photos/photo-picker.ts';
 import { secureStore } from './secure-store.ts';
@@ -39,6 +42,8 @@ export function createDeviceServices(): Services {
     requestGoogleIdToken: createGoogleIdTokenRequester(),
     photoPicker,
     photoFiles: photoFileStore,
+    createImageDataUri,
+    pdfPrinter,
     shareFile,
     saveFile,
     pickFile,
@@ -47,6 +52,7 @@ export function createDeviceServices(): Services {
     acquireWakeLock,
     logError,
     ImageView,
+    HtmlView,
     DateTimePicker: Platform.OS === 'ios' ? IosPickerSheet : AndroidPickerDialog,
   };
 }

@@ -1,7 +1,8 @@
+import type { PageSize, PrintEngine } from '@well/domain/reports';
 import type { ComponentType } from 'react';
 import type { HashFunction, RxStorage } from 'rxdb';
 import type { PickedFile, SharedFile } from './files/types.ts';
-import type { PhotoFileStore } from './photos/types.ts';
+import type { ImageEncoding, PhotoFileStore } from './photos/types.ts';
 
 /** `blocked` means that only the system settings can grant the permission. */
 export type PermissionState = 'undetermined' | 'granted' | 'denied' | 'blocked';
@@ -69,6 +70,8 @@ export type PhotoPicker = {
   cameraPermission: Permission;
   /** Resolves to an empty array when the user cancels. wellId is stored for recoverSelection. */
   pickImages: (source: PhotoSource, wellId: string) => Promise<PickedImage[]>;
+  /** Picks a library image that belongs to no well. Resolves to undefined when the user cancels. */
+  pickSingleImage: () => Promise<PickedImage | undefined>;
   /** Returns, once, the result of a pickImages call during which Android destroyed the activity. */
   recoverSelection: () => Promise<{ wellId: string; images: PickedImage[] } | undefined>;
 };
@@ -78,6 +81,13 @@ export type ImageViewProps = {
   contentFit: 'cover' | 'contain';
   onLoad?: (size: { width: number; height: number }) => void;
   onError: () => void;
+};
+
+export type HtmlViewProps = { html: string; label: string; onError: () => void };
+
+export type PdfPrinter = {
+  engine: PrintEngine;
+  printHtml: (html: string, pageSize: PageSize) => Promise<Uint8Array>;
 };
 
 export type DeviceLocale = {
@@ -110,6 +120,9 @@ export type Services = {
   requestGoogleIdToken?: () => Promise<string | undefined>;
   photoPicker: PhotoPicker;
   photoFiles: PhotoFileStore;
+  /** Returns a downscaled copy of the image without its metadata. */
+  createImageDataUri: (sourceUri: string, encoding: ImageEncoding) => Promise<string>;
+  pdfPrinter: PdfPrinter;
   shareFile: (file: SharedFile) => Promise<void>;
   /** Asks for a directory. Resolves to false when the user cancels. */
   saveFile: (file: SharedFile) => Promise<boolean>;
@@ -123,6 +136,8 @@ export type Services = {
   logError: (error: unknown) => void;
   /** Fills its parent with an image, decoded at the displayed size for contentFit `cover`. */
   ImageView: ComponentType<ImageViewProps>;
+  /** Fills its parent with a zoomable document. It runs no script and follows no link. */
+  HtmlView: ComponentType<HtmlViewProps>;
   /** The system picker. It is open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 };

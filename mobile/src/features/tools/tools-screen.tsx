@@ -7,6 +7,7 @@ import { Divider } from '../../ui/layout.tsx';
 import { LinkRow } from '../../ui/list-row.tsx';
 import { Screen, ScrollBody } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
+import { ReportRow } from './report-row.tsx';
 
 export function ToolsScreen() {
   const router = useRouter();
@@ -30,6 +31,9 @@ export function ToolsScreen() {
             description="Find the flow with a container and a stopwatch"
             onPress={() => router.navigate('/yield-calculator')}
           />
+        </Card>
+        <Card isList>
+          <ReportRow />
         </Card>
       </ScrollBody>
     </Screen>

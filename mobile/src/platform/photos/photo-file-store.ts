@@ -1,30 +1,9 @@
-import { MAX_PHOTO_SIDE_PX, PHOTO_JPEG_QUALITY } from '@well/domain/records';
+import { MAX_PHOTO_SIDE_PX } from '@well/domain/records';
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { encodeImage } from './encode-image.ts';
 import type { PhotoDirectory, PhotoFileStore } from './types.ts';
 
 const FILE_EXTENSION = '.jpg';
-
-/** Writes a JPEG to the cache directory. It is encoded from pixels, so it has no GPS tags. */
-async function encodeJpeg(sourceUri: string): Promise<File> {
-  const context = ImageManipulator.manipulate(sourceUri, {
-    maxWidth: MAX_PHOTO_SIDE_PX,
-    maxHeight: MAX_PHOTO_SIDE_PX,
-  });
-  let image: ImageRef | undefined;
-  try {
-    image = await context.renderAsync();
-    const { uri } = await image.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: PHOTO_JPEG_QUALITY,
-    });
-    return new File(uri);
-  } finally {
-    // The bitmaps of a whole selection would otherwise stay in memory until garbage collection.
-    image?.release();
-    context.release();
-  }
-}
 
 /** iOS changes the path of the documents directory on an update, so no absolute path is stored. */
 function getDirectory(userId = 'guest'): PhotoDirectory {
@@ -34,7 +13,10 @@ function getDirectory(userId = 'guest'): PhotoDirectory {
 
   return {
     async importImage(photoId, sourceUri) {
-      const encodedFile = await encodeJpeg(sourceUri);
+      const encodedFile = await encodeImage(sourceUri, {
+        mimeType: 'image/jpeg',
+        maxSidePx: MAX_PHOTO_SIDE_PX,
+      });
       createDirectory();
       await encodedFile.move(getPhotoFile(photoId));
     },

@@ -42,9 +42,16 @@ export const photoPicker: PhotoPicker = {
     return toPickedImages(result);
   },
 
+  async pickSingleImage() {
+    // Without the file, recoverSelection does not add this image to the last well.
+    const wellIdFile = getWellIdFile();
+    if (wellIdFile.exists) wellIdFile.delete();
+    return toPickedImages(await launchImageLibraryAsync(PICKER_OPTIONS))[0];
+  },
+
   async recoverSelection() {
     const result = await getPendingResultAsync();
-    if (result === null) return undefined;
+    if (result === null || !getWellIdFile().exists) return undefined;
     if ('code' in result)
       throw new Error(`The picker failed with ${result.code}: ${result.message}`);
     return { wellId: await getWellIdFile().text(), images: toPickedImages(result) };

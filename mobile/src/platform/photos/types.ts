@@ -1,3 +1,5 @@
+export type ImageEncoding = { mimeType: 'image/jpeg' | 'image/png'; maxSidePx: number };
+
 /** Holds one JPEG file per photo id. */
 export type PhotoDirectory = {
   /** Stores a downscaled copy of sourceUri without its metadata, and leaves the source intact. */

@@ -1,0 +1,1 @@
+export { LetterheadScreen as default } from '../../features/reports/letterhead-screen.tsx';
