@@ -3,5 +3,12 @@ import { selectFiles } from './select-files.ts';
 
 export async function pickFile(): Promise<PickedFile | undefined> {
   const [file] = await selectFiles();
-  return file && { name: file.name, byteCount: file.size, readBytes: () => file.bytes() };
+  return (
+    file && {
+      name: file.name,
+      byteCount: file.size,
+      readBytes: () => file.bytes(),
+      readRange: (offset, byteCount) => file.slice(offset, offset + byteCount).bytes(),
+    }
+  );
 }

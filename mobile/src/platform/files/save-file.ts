@@ -1,6 +1,7 @@
 import { Directory } from 'expo-file-system';
 import { sanitizeFileName } from './file-name.ts';
 import type { SharedFile } from './types.ts';
+import { writeContent } from './write-content.ts';
 
 const CANCELLATION_CODES: unknown[] = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
@@ -27,8 +28,7 @@ function findUnusedName(directory: Directory, name: string): string {
 export async function saveFile({ name, mimeType, content }: SharedFile): Promise<boolean> {
   const directory = await pickDirectory();
   if (!directory) return false;
-  await directory
-    .createFile(findUnusedName(directory, sanitizeFileName(name)), mimeType)
-    .write(content);
+  const file = directory.createFile(findUnusedName(directory, sanitizeFileName(name)), mimeType);
+  await writeContent(file, content);
   return true;
 }

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { sanitizeFileName } from './file-name.ts';
 import type { SharedFile } from './types.ts';
+import { writeContent } from './write-content.ts';
 
 export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
   // The receiving app may read the file after the sheet closes, so the next share deletes it.
@@ -10,6 +11,7 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
   outputDirectory.create();
 
   const file = new File(outputDirectory, sanitizeFileName(name));
-  await file.write(content);
+  file.create();
+  await writeContent(file, content);
   await shareAsync(file.uri, { mimeType });
 }

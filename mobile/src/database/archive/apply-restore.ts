@@ -1,0 +1,75 @@
+import type { PhotoReader, ProgressListener } from '@well/domain/export';
+import { COLLECTION_NAMES, type CollectionName } from '@well/domain/sync';
+import { chunk } from 'es-toolkit';
+import { getRecordStore } from '../collections.ts';
+import { createRecordDocument, getWellId } from '../record-document.ts';
+import type { Replica } from '../replica.ts';
+import type { RecordDocument } from '../schemas.ts';
+import type { RestoreStep } from './restore-plan.ts';
+
+/** Bounds the size of one SQL parameter. */
+const BATCH_SIZE = 1000;
+
+/**
+ * Stores files before their records and wells before theirs, so the log is consistent wherever it
+ * is interrupted. Must run in a task of the write queue.
+ */
+export async function applyRestore(
+  { stores, photoFiles, summaryCache }: Replica,
+  steps: RestoreStep[],
+  readPhoto: PhotoReader,
+  onProgress?: ProgressListener,
+): Promise<{ photoFileCount: number }> {
+  const fileIds = new Set(await photoFiles.listPhotoIds());
+  const fileSteps = steps.filter(
+    ({ collectionName, record }) => collectionName === 'photos' && !fileIds.has(record.id),
+  );
+  const writeSteps = steps.filter(({ action }) => action !== 'skip');
+  // For the progress, a file counts as much as a full batch.
+  const totalWork = fileSteps.length * BATCH_SIZE + writeSteps.length;
+  let completedWork = 0;
+
+  function reportWork(work: number): void {
+    completedWork += work;
+    onProgress?.(completedWork / totalWork);
+  }
+
+  async function writeCollection(name: CollectionName): Promise<void> {
+    const store = getRecordStore(stores, name);
+    const writes = writeSteps
+      .filter(({ collectionName }) => collectionName === name)
+      .map(({ record, previous }) => ({
+        previous,
+        document: { ...createRecordDocument(record, 'pending', previous), isRestored: true },
+      }));
+    const writtenDocuments: RecordDocument[] = [];
+    try {
+      for (const batch of chunk(writes, BATCH_SIZE)) {
+        await store.writeSilently(batch);
+        writtenDocuments.push(...batch.map(({ document }) => document));
+        reportWork(batch.length);
+      }
+    } finally {
+      // One event for all batches: a live query that reloaded for each would do quadratic work.
+      if (writtenDocuments.length > 0) store.emitChanges(writtenDocuments);
+    }
+  }
+
+  let photoFileCount = 0;
+  for (const { sourceId, record } of fileSteps) {
+    const bytes = await readPhoto(sourceId);
+    if (bytes !== undefined) {
+      await photoFiles.writeBytes(record.id, bytes);
+      photoFileCount += 1;
+    }
+    reportWork(BATCH_SIZE);
+  }
+
+  const wellIds = writeSteps
+    .filter(({ collectionName }) => collectionName !== 'settings')
+    .map(({ record }) => getWellId(record));
+  await summaryCache.writeAndRefresh(wellIds, async () => {
+    for (const name of COLLECTION_NAMES) await writeCollection(name);
+  });
+  return { photoFileCount };
+}
