@@ -1,4 +1,4 @@
-import { object, string, type ObjectSchema } from 'yup';
+import { boolean, object, string, type ObjectSchema } from 'yup';
 import { timestampSchema } from './field-schemas.ts';
 import { MAX_NAME_LENGTH } from './limits.ts';
 
@@ -14,6 +14,7 @@ export type Settings = {
   unitSystem?: UnitSystem;
   defaultFlowUnit?: FlowUnit;
   disclaimerAcceptedAt?: string;
+  shareToMap?: boolean;
   reportFirmName?: string;
   reportContactLine?: string;
 };
@@ -22,6 +23,7 @@ export const settingsSchema: ObjectSchema<Settings> = object({
   unitSystem: string().oneOf(UNIT_SYSTEMS),
   defaultFlowUnit: string().oneOf(FLOW_UNITS),
   disclaimerAcceptedAt: timestampSchema,
+  shareToMap: boolean(),
   reportFirmName: string().max(MAX_NAME_LENGTH),
   reportContactLine: string().max(MAX_CONTACT_LINE_LENGTH),
 })
