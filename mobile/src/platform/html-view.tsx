@@ -7,6 +7,7 @@ export function HtmlView({ html, label, onError }: HtmlViewProps) {
       accessibilityLabel={label}
       source={{ html }}
       javaScriptEnabled={false}
+      textZoom={100}
       // The library opens a URL outside originWhitelist in the system browser, without asking.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}

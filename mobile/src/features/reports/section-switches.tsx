@@ -16,7 +16,7 @@ function describeSections(counts: RecordCounts): Record<SectionId, string> {
   const photoPrefix = includedPhotoCount < photoCount ? `The latest ${includedPhotoCount} of ` : '';
   return {
     summary: 'Condition, cross-section and what to do',
-    passport: 'Construction, pump and your notes on the well',
+    passport: 'Construction, pump and your notes',
     coordinates: 'Shows readers exactly where the well is',
     charts: 'Level, specific yield and depth over time',
     measurements: describeCount(counts.measurementCount),
