@@ -1,0 +1,43 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Icon } from '../../ui/icon.tsx';
+import { Column, Divider } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import type { Option } from '../../ui/segmented-control.tsx';
+import { Touchable } from '../../ui/touchable.tsx';
+
+export type RadioListProps<Value> = {
+  label: string;
+  options: readonly (Option<Value> & { description?: string })[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+};
+
+export function RadioList<Value>({ label, options, value, onChange }: RadioListProps<Value>) {
+  return (
+    <Column role="radiogroup" aria-label={label}>
+      {options.map((option, index) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={index}
+            role="radio"
+            label={option.label}
+            accessibilityHint={option.description}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+          >
+            {index > 0 && <Divider />}
+            <ListRow title={option.label} description={option.description}>
+              <Icon
+                icon={isSelected ? CircleCheck : Circle}
+                size={24}
+                color={isSelected ? 'primary' : 'controlBorder'}
+              />
+            </ListRow>
+          </Touchable>
+        );
+      })}
+    </Column>
+  );
+}
