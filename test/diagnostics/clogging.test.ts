@@ -63,3 +63,9 @@ it('keeps the baseline after a cleaning', () => {
 
   expect(diagnosis.inputs.baselineSpecificYield).toBe(5);
 });
+
+it('asks for a static level when the latest yield lacks one', () => {
+  const measurements = [buildLevel(0, 10), buildYield(8, 5, 12)];
+
+  expect(evaluateRule('clogging', measurements).missingInputs).toEqual(['static_level', 'yield']);
+});

@@ -37,3 +37,9 @@ it('names every missing input', () => {
     'dynamic_level',
   ]);
 });
+
+it('reports a risk of dry running from the rated yield, despite a later higher level', () => {
+  const measurements = [buildYield(0, 10, 30.5), buildLevel(9, 20, { kind: 'dynamic_level' })];
+
+  expect(evaluateRule('pump_fault', measurements, { well }).reason).toBe('dry_running_risk');
+});

@@ -15,6 +15,21 @@ const ACTIONS = {
   insufficient_data: undefined,
 };
 
+const UNRATED_LEVEL_TEXT =
+  'The latest reading is not rated, because the log’s first years have none from that time of year. This result covers the readings before it.';
+
+function listLevels({
+  reference,
+  referenceLevelM,
+  levelM,
+  unratedLevelM,
+}: LevelDecline): RuleDescription['values'] {
+  const levels = [{ label: REFERENCES[reference].label, value: referenceLevelM }];
+  if (unratedLevelM !== undefined) levels.push({ label: 'Last rated reading', value: levelM });
+  levels.push({ label: 'Latest reading', value: unratedLevelM ?? levelM });
+  return levels.map((level) => ({ ...level, quantity: 'length' }));
+}
+
 function explainDecline(
   { state, reason }: DepletionResult,
   { reference, levelM, referenceLevelM, warningDeclineM }: LevelDecline,
@@ -51,17 +66,12 @@ export function describeDepletion(result: DepletionResult, formatter: Formatter)
   const { watchDeclineM, warningDeclineM } = decline;
   const declineM = Math.max(0, decline.declineM);
   const declineName = result.reason === 'long_term' ? 'Typical fall of recent readings' : 'Fall';
+  const explanation = explainDecline(result, decline, formatLength(declineM));
   const description: RuleDescription = {
-    explanation: explainDecline(result, decline, formatLength(declineM)),
+    explanation:
+      decline.unratedLevelM === undefined ? explanation : `${UNRATED_LEVEL_TEXT} ${explanation}`,
     action: ACTIONS[result.state],
-    values: [
-      {
-        label: REFERENCES[decline.reference].label,
-        value: decline.referenceLevelM,
-        quantity: 'length',
-      },
-      { label: 'Latest reading', value: decline.levelM, quantity: 'length' },
-    ],
+    values: listLevels(decline),
   };
   if (result.reason === 'sudden_drop') {
     return {

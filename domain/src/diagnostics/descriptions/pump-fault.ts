@@ -13,7 +13,7 @@ const TEXTS: Record<PumpFaultResult['reason'], RuleDescription> = {
       'This check compares a yield and its dynamic level with the pump’s rated flow and intake depth.',
   },
   normal: {
-    explanation: 'The pump delivers its expected flow, with enough water above it.',
+    explanation: 'The pump’s flow is within its normal range, with enough water above it.',
     action: 'Repeat the yield test once or twice a year.',
   },
   low_flow: {

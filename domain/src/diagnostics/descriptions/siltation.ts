@@ -24,7 +24,7 @@ export function describeSiltation(
     watchLossM === undefined
       ? ''
       : `watch over ${formatter.formatShortQuantity(watchLossM, 'length')}, `;
-  return {
+  const description: RuleDescription = {
     explanation:
       state === 'ok'
         ? 'The well has kept its depth.'
@@ -36,5 +36,12 @@ export function describeSiltation(
       { label: 'Passport depth', value: inputs.totalDepthM, quantity: 'length' },
       { label: 'Measured depth', value: inputs.measuredDepthM, quantity: 'length' },
     ],
+  };
+  const excessDepthM = -inputs.lossM;
+  if (excessDepthM <= (watchLossM ?? warningLossM)) return description;
+  return {
+    ...description,
+    explanation: `The well measures ${formatter.formatShortQuantity(excessDepthM, 'length')} deeper than its passport says, so this check could miss silt.`,
+    action: 'Check the measurement and the well’s total depth.',
   };
 }

@@ -1,5 +1,10 @@
 import { roundForComparison } from '../../units/index.ts';
-import { divideByDrawdown, listSpecificYields, type SpecificYield } from '../../yield/index.ts';
+import {
+  computeSpecificYield,
+  divideByDrawdown,
+  listSpecificYields,
+  type SpecificYield,
+} from '../../yield/index.ts';
 import { BASELINE_COUNT, getBaselineLevelM, type RuleContext } from '../context.ts';
 import type { DiagnosedWell, RuleResult } from '../types.ts';
 
@@ -66,19 +71,29 @@ function classifyTest(test: SpecificYield, baseline: Baseline, staticLevelShiftM
   return haveUnequalRunTimes(test, baseline) ? 'run_times_differ' : 'clogged';
 }
 
-function reportMissingTest(reason: CloggingResult['reason']): CloggingResult {
-  return { state: 'insufficient_data', reason, missingInputs: ['yield'] };
+function reportMissingTest(
+  { timelines }: RuleContext,
+  reason: CloggingResult['reason'],
+): CloggingResult {
+  const latestYield = timelines.yield.at(-1);
+  const result = latestYield && computeSpecificYield(latestYield, timelines);
+  const lacksStaticLevel = result && 'reason' in result && result.reason === 'no_static_level';
+  return {
+    state: 'insufficient_data',
+    reason,
+    missingInputs: lacksStaticLevel ? ['static_level', 'yield'] : ['yield'],
+  };
 }
 
 export function evaluateClogging(context: RuleContext): CloggingResult {
   const tests = listSpecificYields(context.timelines);
   const test = tests.at(-1);
-  if (!test) return reportMissingTest('no_specific_yield');
+  if (!test) return reportMissingTest(context, 'no_specific_yield');
   const passportBaseline = getPassportBaseline(context.well);
   const baseline = passportBaseline ?? getMeasuredBaseline(tests);
-  if (!baseline) return reportMissingTest('no_baseline');
+  if (!baseline) return reportMissingTest(context, 'no_baseline');
   if (test.timeMs < context.getLastEventMs('cleaning'))
-    return reportMissingTest('no_test_since_cleaning');
+    return reportMissingTest(context, 'no_test_since_cleaning');
 
   const staticLevelShiftM = Math.abs(test.staticLevelM - getBaselineLevelM(context));
   const reason = classifyTest(test, baseline, staticLevelShiftM);

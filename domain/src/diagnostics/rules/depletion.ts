@@ -22,6 +22,8 @@ export type LevelDecline = typeof THRESHOLDS & {
   reference: 'passport' | 'first_readings' | 'season';
   /** For the reason `long_term`, a median of recent readings; otherwise of the latest one. */
   declineM: number;
+  /** The latest level, if its season has no reference. levelM is then an earlier level. */
+  unratedLevelM?: number;
 };
 
 export type DepletionResult = RuleResult<
@@ -105,7 +107,16 @@ function evaluateSeasonalHistory(
     compareBySeverity(suddenDrop, longTerm) < 0 ? suddenDrop : longTerm;
 
   const reference = context.well.passportStaticLevelM === undefined ? 'season' : 'passport';
-  const decline: LevelDecline = { ...THRESHOLDS, levelM, referenceLevelM, reference, declineM };
+  const latestLevel = context.dailyLevels.at(-1);
+  const unratedLevelM = latestLevel?.takenAt === takenAt ? undefined : latestLevel?.levelM;
+  const decline: LevelDecline = {
+    ...THRESHOLDS,
+    levelM,
+    referenceLevelM,
+    reference,
+    declineM,
+    unratedLevelM,
+  };
   return { state, reason, inputs: { takenAt, decline } };
 }
 

@@ -34,6 +34,10 @@ function compareFlow(
   return { flowM3h, ratedFlowM3h, ratio: roundForComparison(flowM3h / ratedFlowM3h) };
 }
 
+function reportDryRunningRisk(takenAt: string, submergenceM: number): PumpFaultResult {
+  return { state: 'watch', reason: 'dry_running_risk', inputs: { takenAt, submergenceM } };
+}
+
 function evaluateFlow(
   well: DiagnosedWell,
   test: TimedYield | undefined,
@@ -50,6 +54,8 @@ function evaluateFlow(
     return { state: 'insufficient_data', reason: 'missing_inputs', missingInputs };
   }
   const inputs = { takenAt: test.takenAt, flow, submergenceM };
+  if (submergenceM <= DRY_RUNNING_SUBMERGENCE_M)
+    return reportDryRunningRisk(test.takenAt, submergenceM);
   if (flow.ratio >= MIN_FLOW_RATIO) return { state: 'ok', reason: 'normal', inputs };
   return submergenceM >= SUFFICIENT_SUBMERGENCE_M
     ? { state: 'warning', reason: 'low_flow', inputs }
@@ -69,11 +75,7 @@ function findDryRunningRisk(
   const submergenceM = computeSubmergenceM(well, level?.value);
   if (!level || submergenceM === undefined || submergenceM > DRY_RUNNING_SUBMERGENCE_M)
     return undefined;
-  return {
-    state: 'watch',
-    reason: 'dry_running_risk',
-    inputs: { takenAt: level.takenAt, submergenceM },
-  };
+  return reportDryRunningRisk(level.takenAt, submergenceM);
 }
 
 export function evaluatePumpFault({
