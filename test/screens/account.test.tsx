@@ -159,6 +159,18 @@ describe('deleting data', () => {
     expect(await screen.findByText('No wells yet')).toBeOnTheScreen();
   }
 
+  it('keeps the sheet open while the deletion request is pending', async () => {
+    const { server } = await createAccountOptions();
+    const sendRequest = (url, init) =>
+      init.method === 'DELETE' ? new Promise(() => undefined) : server.sendRequest(url, init);
+    await renderWithWell(OWNER, { server: { ...server, sendRequest } });
+    await deleteData();
+
+    await pressButton('Keep my data');
+
+    expect(screen.getByText(/cannot be stopped/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['a guest', undefined],
     ['an account', OWNER],

@@ -9,7 +9,7 @@ import { useAccount } from './account-context.ts';
 const ACCOUNT_TEXTS = {
   label: 'Delete my account and data',
   message:
-    'Your account and all its wells, measurements and photos will be deleted from this phone, the cloud and your other devices. We confirm it by email.',
+    'Your account and all its wells, measurements and photos will be deleted from this phone, the cloud and the other devices where you are signed in. We confirm it by email.',
   failure: 'This needs a connection and a current sign-in. Try again.',
 };
 
@@ -32,6 +32,11 @@ export function DeleteDataRow() {
     await sessionStore.updateSession(() => ({ type: 'erasing', userId }));
   });
 
+  /** A sent request cannot be withdrawn, so the sheet stays open until its result is known. */
+  function cancelDeletion() {
+    if (!deleteAction.isPending) setIsConfirming(false);
+  }
+
   return (
     <>
       <LinkRow
@@ -49,8 +54,11 @@ export function DeleteDataRow() {
           cancelLabel="Keep my data"
           isBusy={deleteAction.isPending}
           onConfirm={deleteAction.startAction}
-          onCancel={() => setIsConfirming(false)}
+          onCancel={cancelDeletion}
         >
+          {deleteAction.isPending && (
+            <Notice tone="info" message="The deletion has started and cannot be stopped." />
+          )}
           {deleteAction.hasFailed && (
             <Notice tone="warning" title="Could not delete" message={texts.failure} />
           )}
