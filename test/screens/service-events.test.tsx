@@ -53,6 +53,17 @@ it('sets the total depth with a deepening', async () => {
   expect((await app.getStoredWell()).totalDepthM).toBe(55);
 });
 
+it('says that the total depth remains after a deepening is deleted', async () => {
+  await openServiceForm();
+  await selectOption('Deepening');
+  await fillFields({ 'New total depth': '55' });
+  await pressButton('Save entry');
+
+  await pressButton(/^Deepening, /);
+
+  expect(await screen.findByText(/total depth stays 55\sm/)).toBeOnTheScreen();
+});
+
 describe('a saved entry', () => {
   beforeEach(async () => {
     await openServiceForm();

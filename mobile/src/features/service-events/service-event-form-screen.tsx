@@ -14,6 +14,7 @@ import { useDatabase } from '../../database/database-context.ts';
 import { useServices } from '../../platform/services-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { StackHeader } from '../../ui/header.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { Screen, ScrollBody } from '../../ui/screen.tsx';
 import { useCloseScreen } from '../../ui/use-close-screen.ts';
 import { useAsyncAction } from '../common/use-async-action.ts';
@@ -26,6 +27,7 @@ import { FormTimestampField } from '../forms/form-timestamp-field.tsx';
 import { toOptionalText, type NumberValue } from '../forms/form-values.ts';
 import { SaveFooter } from '../forms/save-footer.tsx';
 import { useDiscardGuard } from '../forms/use-discard-guard.tsx';
+import { useFormatter } from '../preferences/preferences-provider.tsx';
 
 const KIND_OPTIONS = SERVICE_EVENT_KINDS.map((value) => ({
   value,
@@ -49,6 +51,7 @@ export function ServiceEventFormScreen({
 }) {
   const database = useDatabase();
   const { getCurrentTime } = useServices();
+  const formatter = useFormatter();
   const closeScreen = useCloseScreen();
   const { control, formState, handleSubmit } = useForm<FormValues>({
     mode: 'onTouched',
@@ -119,6 +122,12 @@ export function ServiceEventFormScreen({
           maxLength={MAX_NOTE_LENGTH}
           multiline
         />
+        {original?.kind === 'deepening' && (
+          <Notice
+            tone="info"
+            message={`The well’s total depth stays ${formatter.formatShortQuantity(well.totalDepthM, 'length')} if you change or delete this entry. Edit the well to correct it, or the siltation check will be wrong.`}
+          />
+        )}
         {deleteAction.hasFailed && <WriteErrorNotice title="Could not delete" />}
         {original && (
           <Button
