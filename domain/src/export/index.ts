@@ -9,6 +9,7 @@ export {
 } from './archive-format.ts';
 export { ARCHIVE_LIMITS } from './archive-limits.ts';
 export type { CsvOptions } from './csv-columns.ts';
+export * from './device-settings-schema.ts';
 export * from './log-csv.ts';
 export * from './read-archive.ts';
 export { formatWellsCsv } from './wells-csv.ts';

@@ -14,6 +14,7 @@ import {
   type ArchivedRecords,
   type ProgressListener,
 } from './archive-format.ts';
+import { deviceSettingsSchema } from './device-settings-schema.ts';
 import { readJsonEntry } from './read-json-entry.ts';
 import { readManifest } from './read-manifest.ts';
 import type { RandomAccessFile } from './zip-directory.ts';
@@ -21,7 +22,6 @@ import { openZipReader } from './zip-reader.ts';
 
 const pageSchema = array().required().strict();
 const restorableSettingSchema = object({ id: string().required().oneOf(RESTORABLE_SETTINGS) });
-const deviceSettingsSchema = object({ reportLogoDataUri: string() }).required().strict();
 
 function parsePage(name: CollectionName, json: unknown): ArchivedRecord[] {
   const items: unknown[] = pageSchema.validateSync(json);

@@ -1,6 +1,6 @@
+import { deviceSettingsSchema } from '@well/domain/export';
 import type { RxDatabase } from 'rxdb';
 import { map, startWith, switchMap, type Observable } from 'rxjs';
-import { object, string, type ObjectSchema } from 'yup';
 import { openDeviceSettingsStore } from './collections.ts';
 import type { DocumentStore } from './document-store.ts';
 import type { Replica } from './replica.ts';
@@ -8,23 +8,6 @@ import type { DeviceSettings, DeviceSettingsDocument } from './schemas.ts';
 import { validateFields } from './validation.ts';
 
 const DOCUMENT_ID = 'settings';
-const IMAGE_PREFIX_PATTERN = /^data:image\/(png|jpeg);base64,/;
-
-function isImageDataUri(uri: string): boolean {
-  const payload = uri.replace(IMAGE_PREFIX_PATTERN, '');
-  return payload !== uri && !/[^A-Za-z0-9+/=]/.test(payload);
-}
-
-export const deviceSettingsSchema: ObjectSchema<DeviceSettings> = object({
-  // The value becomes an image source in the report's HTML, which must load nothing remote.
-  reportLogoDataUri: string().test(
-    'imageDataUri',
-    '${path} must be a base64 data URI of a PNG or JPEG image',
-    (value) => value === undefined || isImageDataUri(value),
-  ),
-})
-  .noUnknown()
-  .strict();
 
 export type DeviceSettingsRepository = {
   observe: () => Observable<DeviceSettings>;

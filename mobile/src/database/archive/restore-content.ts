@@ -1,8 +1,7 @@
-import { ArchiveError, type ArchiveContent, type ProgressListener } from '@well/domain/export';
+import type { ArchiveContent, ProgressListener } from '@well/domain/export';
 import type { CollectionName } from '@well/domain/sync';
 import { countBy } from 'es-toolkit';
 import { firstValueFrom } from 'rxjs';
-import { deviceSettingsSchema } from '../device-settings.ts';
 import type { Database } from '../types.ts';
 import { applyRestore } from './apply-restore.ts';
 import { planRestore } from './restore-plan.ts';
@@ -35,9 +34,6 @@ export async function restoreContent(
   { records, reportLogoDataUri, readPhoto }: ArchiveContent,
   onProgress?: ProgressListener,
 ): Promise<RestoreResult> {
-  if (!deviceSettingsSchema.isValidSync({ reportLogoDataUri })) {
-    throw new ArchiveError('damaged', 'reportLogoDataUri must be an image data URI');
-  }
   const { replica } = database;
   const { steps, photoFileCount } = await replica.writeQueue.runTask(async () => {
     const plan = await planRestore(replica, records, { canKeepIds: true });

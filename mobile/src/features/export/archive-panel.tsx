@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import { Card } from '../../ui/card.tsx';
 import { Figure } from '../../ui/figure.tsx';
 import { Column, Divider, Row } from '../../ui/layout.tsx';
@@ -42,7 +43,7 @@ export function ArchivePanel() {
           ZIP file, with your units and letterhead
         </Text>
       </Card>
-      <Notice tone="neutral" message={message} />
+      <Notice tone="neutral" icon={Info} message={message} />
     </Section>
   );
 }

@@ -1,4 +1,5 @@
 import { formatCount } from '@well/domain/text';
+import Info from 'lucide-react-native/icons/info';
 import Table from 'lucide-react-native/icons/table';
 import { Card } from '../../ui/card.tsx';
 import { ChipGroup } from '../../ui/chip-group.tsx';
@@ -34,6 +35,7 @@ export function CsvPanel({ tableName, onChange }: CsvPanelProps) {
       </Card>
       <Notice
         tone="neutral"
+        icon={Info}
         message="A spreadsheet has no photos or settings. For a backup, save an archive."
       />
     </Section>

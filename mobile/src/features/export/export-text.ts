@@ -62,11 +62,12 @@ export function describeRestoreResult(result: RestoreResult): TaskOutcome {
       message: 'This phone already has everything in the archive, or a newer version of it.',
     };
   }
+  const itemsText = items.map((item) => item.replace(' ', '\u00A0')).join(', ');
   const skippedText =
     skippedCount > 0
       ? ` Kept ${formatCount(skippedCount, 'record')} that this phone already had.`
       : '';
-  return { tone: 'ok', title: 'Archive restored', message: `${items.join(', ')}.${skippedText}` };
+  return { tone: 'ok', title: 'Archive restored', message: `${itemsText}.${skippedText}` };
 }
 
 export function describeExportError(error: unknown): TaskOutcome {
