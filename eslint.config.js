@@ -21,6 +21,7 @@ const FORBIDDEN_IMPORTS = {
 const DEVICE_PACKAGES = [
   '@react-native-community/datetimepicker',
   '@react-native-google-signin/*',
+  '@rnmapbox/maps',
   'expo-*',
   '!expo-font',
   '!expo-router',
@@ -29,7 +30,15 @@ const DEVICE_PACKAGES = [
 ];
 
 export default defineConfig(
-  globalIgnores(['build', 'screenshots', 'test-results', '**/.expo', '**/android', '**/ios']),
+  globalIgnores([
+    'build',
+    'screenshots',
+    'test-results',
+    'dev/browser/public',
+    '**/.expo',
+    '**/android',
+    '**/ios',
+  ]),
   js.configs.recommended,
   tseslint.configs.strictTypeChecked,
   reactHooks.configs.flat.recommended,

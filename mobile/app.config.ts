@@ -37,6 +37,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-system-ui',
+    '@rnmapbox/maps',
     ...getGoogleSignInPlugins(),
     // The plugin's backup rules would leave a guest's log out of a transfer to a new phone.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
@@ -63,7 +64,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Your location fills in the coordinates of a well while you stand beside it.',
+          'Your location fills in the coordinates of a well while you stand beside it, and shows your area on the map.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,

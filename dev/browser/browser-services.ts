@@ -12,6 +12,7 @@ import { injectWriteFailures } from '../fakes/write-failures.ts';
 import { DateTimeDialog } from './date-time-dialog.tsx';
 import { createImageDataUri } from './encode-image.ts';
 import { HtmlView } from './html-view.tsx';
+import { MapView } from './map-view.tsx';
 import { createBrowserPdfPrinter, printOrDownloadFile } from './pdf-printer.ts';
 import { createBrowserPhotoFileStore } from './photo-file-store.ts';
 import { createBrowserPhotoPicker } from './photo-picker.ts';
@@ -72,6 +73,7 @@ export function createBrowserServices(controls: DevControls): Services {
     logError: (error) => console.warn(error),
     ImageView,
     HtmlView,
+    MapView,
     DateTimePicker: DateTimeDialog,
   };
 }

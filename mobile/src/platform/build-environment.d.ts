@@ -4,5 +4,6 @@ declare namespace NodeJS {
     EXPO_PUBLIC_SERVER_URL?: string;
     EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID?: string;
     EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?: string;
+    EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN?: string;
   }
 }

@@ -15,6 +15,7 @@ import { ImageView } from './image-view.tsx';
 import { getDeviceLocale } from './locale.ts';
 import { locationService } from './location.ts';
 import { logError } from './log-error.ts';
+import { createMapView } from './map/create-map-view.ts';
 import { createNetworkService } from './network.ts';
 import { pdfPrinter } from './pdf-printer.ts';
 import { createImageDataUri } from './photos/encode-image.ts';
@@ -53,6 +54,7 @@ export function createDeviceServices(): Services {
     logError,
     ImageView,
     HtmlView,
+    MapView: createMapView(),
     DateTimePicker: Platform.OS === 'ios' ? IosPickerSheet : AndroidPickerDialog,
   };
 }

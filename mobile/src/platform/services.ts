@@ -2,6 +2,7 @@ import type { PageSize, PrintEngine } from '@well/domain/reports';
 import type { ComponentType } from 'react';
 import type { HashFunction, RxStorage } from 'rxdb';
 import type { PickedFile, SharedFile } from './files/types.ts';
+import type { MapViewProps } from './map/types.ts';
 import type { ImageEncoding, PhotoFileStore } from './photos/types.ts';
 
 /** `blocked` means that only the system settings can grant the permission. */
@@ -138,6 +139,8 @@ export type Services = {
   ImageView: ComponentType<ImageViewProps>;
   /** Fills its parent with a zoomable document. It runs no script and follows no link. */
   HtmlView: ComponentType<HtmlViewProps>;
+  /** Fills its parent with a map. Absent in a build without a Mapbox access token. */
+  MapView?: ComponentType<MapViewProps>;
   /** The system picker. It is open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 };

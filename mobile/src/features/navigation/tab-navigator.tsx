@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Gauge from 'lucide-react-native/icons/gauge';
+import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../ui/icon.tsx';
@@ -12,6 +13,7 @@ const TAB_BAR_HEIGHT = 60;
 const TABS = [
   { name: 'index', title: 'Wells', icon: Droplet },
   { name: 'tools', title: 'Tools', icon: Gauge },
+  { name: 'map', title: 'Map', icon: MapIcon },
   { name: 'settings', title: 'Settings', icon: Settings },
 ];
 

@@ -19,6 +19,7 @@ export type WellFormValues = Record<DepthField, NumberValue> & {
   lat: NumberValue;
   lon: NumberValue;
   gpsFix: GpsFix | null;
+  excludeFromMap: boolean;
   notes: string;
 };
 
@@ -46,6 +47,7 @@ export function createWellFormValues(well: Partial<Well> = {}): WellFormValues {
     lat: lat ?? null,
     lon: lon ?? null,
     gpsFix: hasGpsFix ? { lat, lon } : null,
+    excludeFromMap: well.excludeFromMap ?? false,
     notes: well.notes ?? '',
   };
 }
@@ -98,6 +100,7 @@ export function convertToWellContent(
     lat: toOptionalNumber(values.lat),
     lon: toOptionalNumber(values.lon),
     locationSource: values.lat === null ? undefined : locationSource,
+    excludeFromMap: values.excludeFromMap ? true : undefined,
     notes: toOptionalText(values.notes),
   };
 }

@@ -22,6 +22,11 @@ export const LIGHT_COLORS = {
   okFill: '#4DB586',
   watchFill: '#F0B23E',
   warningFill: '#E2685C',
+  // A blue to orange scale, whose ends stay distinct with red-green colour blindness.
+  trendRising: '#1F84C4',
+  trendSteady: '#A3B3BC',
+  trendFalling: '#F5B759',
+  trendFallingFast: '#CC521B',
   scrim: '#07161F99',
   shadow: '#0B223040',
   // Illustration colours.
@@ -60,6 +65,10 @@ export const DARK_COLORS: Colors = {
   okFill: '#3FA578',
   watchFill: '#DDA435',
   warningFill: '#D9655A',
+  trendRising: '#3DB4EA',
+  trendSteady: '#6F7F88',
+  trendFalling: '#FFCB78',
+  trendFallingFast: '#E5662B',
   scrim: '#000000B3',
   shadow: '#00000080',
   deepWater: '#14709F',

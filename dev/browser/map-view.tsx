@@ -1,0 +1,82 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import {
+  AttributionControl,
+  Layer,
+  Map,
+  Marker,
+  Source,
+  type MapEvent,
+  type MapRef,
+} from '@vis.gl/react-maplibre';
+import { kebabCase } from 'es-toolkit';
+import { useEffect, useRef } from 'react';
+import type { MapLayer, MapViewProps } from '../../mobile/src/platform/map/types.ts';
+
+/** copy-map-worker.ts puts this file into public/, since Metro cannot bundle a module worker. */
+const WORKER_URL = '/maplibre/maplibre-gl-worker.mjs';
+
+function renderLayer({ id, type, paint }: MapLayer) {
+  const entries = Object.entries(paint).map(([key, value]) => [kebabCase(key), value] as const);
+  return <Layer key={id} id={id} type={type} paint={Object.fromEntries(entries)} />;
+}
+
+/** Draws the phone's style and layers with MapLibre: the web build of @rnmapbox/maps cannot. */
+export function MapView(props: MapViewProps) {
+  const { styleUrl, sources, markers, camera, bottomInset, onIdle, onPress, onError } = props;
+  const mapRef = useRef<MapRef>(null);
+
+  useEffect(() => {
+    mapRef.current?.easeTo(camera);
+  }, [camera]);
+
+  function reportViewport({ target: map }: MapEvent) {
+    const [southWest, northEast] = map.getBounds().toArray();
+    const { lat, lng } = map.getCenter();
+    onIdle([...southWest, ...northEast], { center: { lat, lon: lng }, zoom: map.getZoom() });
+  }
+
+  return (
+    <Map
+      ref={mapRef}
+      workerUrl={WORKER_URL}
+      style={{ position: 'absolute' }}
+      mapStyle={styleUrl}
+      initialViewState={{
+        latitude: camera.center.lat,
+        longitude: camera.center.lon,
+        zoom: camera.zoom,
+      }}
+      attributionControl={false}
+      dragRotate={false}
+      onLoad={reportViewport}
+      onMoveEnd={reportViewport}
+      onClick={({ lngLat }) => onPress({ lat: lngLat.lat, lon: lngLat.lng })}
+      onError={({ error }) => {
+        console.warn(error);
+        onError();
+      }}
+    >
+      <AttributionControl
+        compact={false}
+        position="bottom-left"
+        style={{ marginBottom: bottomInset, colorScheme: 'light', color: 'CanvasText' }}
+      />
+      {sources.map(({ id, data, layers }) => (
+        <Source key={id} id={id} type="geojson" data={data}>
+          {layers.map(renderLayer)}
+        </Source>
+      ))}
+      {markers.map(({ id, coordinates: { lat, lon }, element }) => (
+        <Marker
+          key={id}
+          latitude={lat}
+          longitude={lon}
+          anchor="top"
+          style={{ pointerEvents: 'none' }}
+        >
+          {element}
+        </Marker>
+      ))}
+    </Map>
+  );
+}
