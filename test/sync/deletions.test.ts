@@ -139,3 +139,20 @@ describe.each(['deleted', 'purged'])('unsynced records of a well that is %s else
     expect(await device.listWells()).toEqual([]);
   });
 });
+
+it('offers to keep a synced measurement when an earlier deletion of its well arrives late', async ({
+  context,
+  device,
+  well,
+}) => {
+  await device.database.wells.markDeleted(well.id);
+  const secondDevice = await startSyncedDevice(context, 1);
+  context.advanceTime(60_000);
+  await secondDevice.insertMeasurement(well.id);
+  await secondDevice.runSync();
+  await startSyncedDevice(context, 0);
+
+  const { orphanedWells } = await (await context.startDevice(1)).runSync();
+
+  expect(orphanedWells).toEqual([{ wellId: well.id, name: well.name, recordCount: 1 }]);
+});

@@ -7,7 +7,7 @@ import { createRecordDocument } from '../database/record-document.ts';
 import { findDocumentMap } from '../database/record-queries.ts';
 import type { RecordDocument } from '../database/schemas.ts';
 import type { SyncContext } from './sync-context.ts';
-import { countUnsyncedRecords } from './unsynced-records.ts';
+import { countRecordsAfterDeletion, countUnsyncedRecords } from './unsynced-records.ts';
 
 type RecordWrite = DocumentWrite<RecordDocument>;
 
@@ -30,7 +30,12 @@ async function markOrphanedWells(context: SyncContext, writes: RecordWrite[]): P
   if (deletions.length === 0) return;
   const unsyncedCounts = await countUnsyncedRecords(context);
   for (const { document } of deletions) {
-    if (unsyncedCounts.has(document.id)) document.orphanState = 'deleted';
+    if (
+      unsyncedCounts.has(document.id) ||
+      (await countRecordsAfterDeletion(context, document)) > 0
+    ) {
+      document.orphanState = 'deleted';
+    }
   }
 }
 

@@ -72,7 +72,10 @@ export async function transferPhotos(
   let failureCount = 0;
   for (const { id } of uploads) {
     await beforeTransfer();
-    if ((await uploadPhoto(context, id)) === 'other') failureCount += 1;
+    const uploadState = await uploadPhoto(context, id);
+    if (uploadState === 'other') failureCount += 1;
+    // Each further attempt would send a whole file only to have it refused.
+    if (uploadState === 'quota_exceeded') break;
   }
   for (const { id } of downloads) {
     await beforeTransfer();

@@ -2,6 +2,7 @@ import { COLLECTION_NAMES } from '@well/domain/sync';
 import type { SyncContext } from './sync-context.ts';
 import type { OrphanedWell, Rejection, SyncStatus } from './types.ts';
 import {
+  countRecordsAfterDeletion,
   countUnsyncedRecords,
   findDeletedWellIds,
   findOrphanedWells,
@@ -16,11 +17,14 @@ async function describeOrphanedWells(context: SyncContext): Promise<OrphanedWell
   if (wells.length === 0) return [];
   const counts = await countUnsyncedRecords(context);
   // Without a count, the one unsynced record is the well itself.
-  return wells.map(({ id, record }) => ({
-    wellId: id,
-    name: record.name,
-    recordCount: counts.get(id) ?? 1,
-  }));
+  return Promise.all(
+    wells.map(async (well) => ({
+      wellId: well.id,
+      name: well.record.name,
+      recordCount:
+        counts.get(well.id) ?? Math.max(1, await countRecordsAfterDeletion(context, well)),
+    })),
+  );
 }
 
 /** Must run in a task of the write queue, so that all queries see the same state. */

@@ -38,6 +38,24 @@ export async function countUnsyncedRecords(context: SyncContext): Promise<Map<st
   return counts;
 }
 
+/** Counts the records that were written after the well's deletion, so its author never saw them. */
+export async function countRecordsAfterDeletion(
+  { stores }: SyncContext,
+  well: RecordDocument,
+): Promise<number> {
+  let recordCount = 0;
+  for (const name of WELL_RECORD_COLLECTIONS) {
+    const documents = await getRecordStore(stores, name).findByFields({
+      isDeleted: false,
+      wellId: well.id,
+    });
+    recordCount += documents.filter(
+      ({ record }) => record.updatedAt > well.record.updatedAt,
+    ).length;
+  }
+  return recordCount;
+}
+
 export async function findDeletedWellIds({ stores }: SyncContext): Promise<Set<string>> {
   return new Set((await stores.wells.findByFields({ isDeleted: true })).map(({ id }) => id));
 }

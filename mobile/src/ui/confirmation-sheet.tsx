@@ -29,7 +29,11 @@ export function ConfirmationSheet(props: ConfirmationSheetProps) {
           isBusy={props.isBusy}
           onPress={props.onConfirm}
         />
-        <Button variant="secondary" label={props.cancelLabel} onPress={props.onCancel} />
+        <Button
+          variant="secondary"
+          label={props.cancelLabel}
+          onPress={props.isBusy ? undefined : props.onCancel}
+        />
       </Column>
     </Sheet>
   );
