@@ -1,4 +1,5 @@
 import type { CollectionName } from '@well/domain/sync';
+import { reassignPurgedIds } from '../database/archive/reassign-ids.ts';
 import { getRecordStore } from '../database/collections.ts';
 import { purgeOrphanedPhotoFiles, purgeWell } from '../database/purge.ts';
 import type { SyncContext } from './sync-context.ts';
@@ -41,6 +42,7 @@ export async function applyPurges(
   ids: string[],
 ): Promise<void> {
   if (ids.length === 0) return;
+  await reassignPurgedIds(context, name, ids);
   if (name === 'wells') await purgeWells(context, ids);
   else await purgeRecords(context, name, ids);
   await purgeOrphanedPhotoFiles(context.stores, context.photoFiles);

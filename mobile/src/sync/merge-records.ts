@@ -1,5 +1,6 @@
 import type { RecordMetadata } from '@well/domain/records';
 import { compareVersions, type CollectionName } from '@well/domain/sync';
+import { reassignDeletedIds } from '../database/archive/reassign-ids.ts';
 import { getRecordStore } from '../database/collections.ts';
 import type { DocumentWrite } from '../database/document-store.ts';
 import { isGuestSetting } from '../database/guest-data.ts';
@@ -49,6 +50,7 @@ export async function mergeRecords(
   records: RecordMetadata[],
 ): Promise<RecordDocument[]> {
   if (records.length === 0) return [];
+  await reassignDeletedIds(context, name, records);
   const store = getRecordStore(context.stores, name);
   const localById = await findDocumentMap(
     store,
