@@ -1,4 +1,5 @@
 import type { RecordContent, RecordMetadata, Well } from '@well/domain/records';
+import { compact, uniq } from 'es-toolkit';
 import type { RxDocumentData } from 'rxdb';
 import type { RecordStore } from './collections.ts';
 import type { RecordClock } from './record-clock.ts';
@@ -7,8 +8,9 @@ import type { RecordType } from './record-types.ts';
 import type { RecordDocument } from './schemas.ts';
 import type { SummaryCache } from './summary-cache.ts';
 import type { TaskQueue } from './task-queue.ts';
-import type { RecordWriter } from './types.ts';
+import type { BatchListener, RecordWriter } from './types.ts';
 import { validateFields } from './validation.ts';
+import { writeInBatches } from './write-in-batches.ts';
 
 export type WriteContext = {
   generateId: () => string;
@@ -17,6 +19,11 @@ export type WriteContext = {
   wellStore: RecordStore<Well>;
   summaryCache: SummaryCache;
 };
+
+/** Omits a well's own id, since a well has no wellId. */
+function listParentWellIds(contents: object[]): string[] {
+  return uniq(compact(contents.map((content) => 'wellId' in content && String(content.wellId))));
+}
 
 export function createRecordWriter<StoredRecord extends RecordMetadata>(
   store: RecordStore<StoredRecord>,
@@ -44,9 +51,8 @@ export function createRecordWriter<StoredRecord extends RecordMetadata>(
   }
 
   /** A record of a missing or deleted well would be reported as saved and never be shown. */
-  async function assertWellsExist(documents: Document[]): Promise<void> {
-    const childDocuments = documents.filter(({ id, wellId }) => id !== wellId);
-    for (const wellId of new Set(childDocuments.map((document) => document.wellId))) {
+  async function assertWellsExist(wellIds: string[]): Promise<void> {
+    for (const wellId of wellIds) {
       const [well] = await wellStore.findByIds([wellId]);
       if (well === undefined || well.isDeleted) {
         throw new Error(`wellId ${wellId} refers to a missing or deleted well`);
@@ -55,7 +61,7 @@ export function createRecordWriter<StoredRecord extends RecordMetadata>(
   }
 
   async function insertDocuments(documents: Document[]): Promise<void> {
-    await assertWellsExist(documents);
+    await assertWellsExist(listParentWellIds(documents.map(({ record }) => record)));
     await summaryCache.writeAndRefresh(
       documents.map(({ wellId }) => wellId),
       () => store.writeDocuments(documents.map((document) => ({ document }))),
@@ -91,7 +97,7 @@ export function createRecordWriter<StoredRecord extends RecordMetadata>(
     if (document.wellId !== previous.wellId) {
       throw new Error(`wellId must remain ${previous.wellId}, received ${document.wellId}`);
     }
-    await assertWellsExist([document]);
+    await assertWellsExist(listParentWellIds([document.record]));
     await replaceDocument(previous, document);
     return document.record;
   }
@@ -102,22 +108,41 @@ export function createRecordWriter<StoredRecord extends RecordMetadata>(
     await replaceDocument(previous, buildDocument({}, deleted, previous));
   }
 
-  async function markManyDeleted(ids: string[]): Promise<void> {
-    const writes = (await store.findByIds([...new Set(ids)]))
-      .filter(({ isDeleted }) => !isDeleted)
-      .map((previous) => ({ previous, document: buildDocument({}, true, previous) }));
+  async function insertInBatches(
+    contents: RecordContent<StoredRecord>[],
+    onBatchWritten?: BatchListener,
+  ): Promise<void> {
+    const wellIds = listParentWellIds(contents);
+    await assertWellsExist(wellIds);
+    await summaryCache.writeAndRefresh(wellIds, () =>
+      writeInBatches(store, contents, {
+        buildWrite: (content) => ({ document: buildDocument(content, false) }),
+        onBatchWritten,
+      }),
+    );
+  }
+
+  async function markManyDeleted(ids: string[], onBatchWritten?: BatchListener): Promise<void> {
+    const documents = (await store.findByIds(uniq(ids))).filter(({ isDeleted }) => !isDeleted);
     await summaryCache.writeAndRefresh(
-      writes.map(({ document }) => document.wellId),
-      () => store.writeDocuments(writes),
+      documents.map(({ wellId }) => wellId),
+      () =>
+        writeInBatches(store, documents, {
+          buildWrite: (previous) => ({ previous, document: buildDocument({}, true, previous) }),
+          onBatchWritten,
+        }),
     );
   }
 
   return {
     insert: (content, beforeWrite) => writeQueue.runTask(() => insertRecord(content, beforeWrite)),
     insertMany: (contents) => writeQueue.runTask(() => insertRecords(contents)),
+    insertInBatches: (contents, onBatchWritten) =>
+      writeQueue.runTask(() => insertInBatches(contents, onBatchWritten)),
     update: (id, changes) => writeQueue.runTask(() => updateRecord(id, changes)),
     markDeleted: (id) => writeQueue.runTask(() => setDeleted(id, true)),
-    markManyDeleted: (ids) => writeQueue.runTask(() => markManyDeleted(ids)),
+    markManyDeleted: (ids, onBatchWritten) =>
+      writeQueue.runTask(() => markManyDeleted(ids, onBatchWritten)),
     restore: (id) => writeQueue.runTask(() => setDeleted(id, false)),
   };
 }

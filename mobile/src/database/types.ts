@@ -14,6 +14,9 @@ import type { PhotoFiles } from './photo-files.ts';
 import type { PhotoImportQueue } from './photo-import-queue.ts';
 import type { Replica } from './replica.ts';
 
+/** Receives the ids of each batch once it is on disk. */
+export type BatchListener = (ids: string[]) => void;
+
 /** Each write validates the record, sets its metadata and resolves once it is on disk. */
 export type RecordWriter<StoredRecord extends RecordMetadata> = {
   /** beforeWrite runs in the write queue with the new id. If it rejects, nothing is stored. */
@@ -23,11 +26,19 @@ export type RecordWriter<StoredRecord extends RecordMetadata> = {
   ) => Promise<StoredRecord>;
   /** Stores all records or none. */
   insertMany: (contents: RecordContent<StoredRecord>[]) => Promise<StoredRecord[]>;
+  /**
+   * Yields to the event loop between batches, and updates queries and summaries once at the end.
+   * A failure keeps the earlier batches.
+   */
+  insertInBatches: (
+    contents: RecordContent<StoredRecord>[],
+    onBatchWritten?: BatchListener,
+  ) => Promise<void>;
   /** A key with the value undefined removes that field; an absent key keeps it. */
   update: (id: string, changes: Partial<RecordContent<StoredRecord>>) => Promise<StoredRecord>;
   markDeleted: (id: string) => Promise<void>;
-  /** Marks all records or none. It ignores an id that is unknown or already deleted. */
-  markManyDeleted: (ids: string[]) => Promise<void>;
+  /** Writes as insertInBatches does. It ignores an id that is unknown or already deleted. */
+  markManyDeleted: (ids: string[], onBatchWritten?: BatchListener) => Promise<void>;
   /** Reverts markDeleted. */
   restore: (id: string) => Promise<void>;
 };

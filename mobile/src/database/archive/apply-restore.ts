@@ -1,14 +1,10 @@
 import type { PhotoReader, ProgressListener } from '@well/domain/export';
 import { COLLECTION_NAMES, type CollectionName } from '@well/domain/sync';
-import { chunk } from 'es-toolkit';
 import { getRecordStore } from '../collections.ts';
 import { createRecordDocument, getWellId } from '../record-document.ts';
 import type { Replica } from '../replica.ts';
-import type { RecordDocument } from '../schemas.ts';
+import { BATCH_SIZE, writeInBatches } from '../write-in-batches.ts';
 import type { RestoreStep } from './restore-plan.ts';
-
-/** Bounds the size of one SQL parameter. */
-const BATCH_SIZE = 1000;
 
 /**
  * Stores files before their records and wells before theirs, so the log is consistent wherever it
@@ -34,25 +30,15 @@ export async function applyRestore(
     onProgress?.(completedWork / totalWork);
   }
 
-  async function writeCollection(name: CollectionName): Promise<void> {
-    const store = getRecordStore(stores, name);
-    const writes = writeSteps
-      .filter(({ collectionName }) => collectionName === name)
-      .map(({ record, previous }) => ({
+  function writeCollection(name: CollectionName): Promise<void> {
+    const collectionSteps = writeSteps.filter(({ collectionName }) => collectionName === name);
+    return writeInBatches(getRecordStore(stores, name), collectionSteps, {
+      buildWrite: ({ record, previous }) => ({
         previous,
         document: { ...createRecordDocument(record, 'pending', previous), isRestored: true },
-      }));
-    const writtenDocuments: RecordDocument[] = [];
-    try {
-      for (const batch of chunk(writes, BATCH_SIZE)) {
-        await store.writeSilently(batch);
-        writtenDocuments.push(...batch.map(({ document }) => document));
-        reportWork(batch.length);
-      }
-    } finally {
-      // One event for all batches: a live query that reloaded for each would do quadratic work.
-      if (writtenDocuments.length > 0) store.emitChanges(writtenDocuments);
-    }
+      }),
+      onBatchWritten: (ids) => reportWork(ids.length),
+    });
   }
 
   let photoFileCount = 0;

@@ -2,7 +2,6 @@ import type { AcceptedRow } from '@well/domain/import';
 import { useState } from 'react';
 import { useDatabase } from '../../database/database-context.ts';
 import { useAsyncAction } from '../common/use-async-action.ts';
-import { writeInBatches } from './write-in-batches.ts';
 
 export type ImportWriter = ReturnType<typeof useImportWriter>;
 
@@ -15,20 +14,19 @@ export function useImportWriter(wellId: string) {
 
   const saveAction = useAsyncAction((confirmedRows: AcceptedRow[]) => {
     setRows(confirmedRows);
-    return writeInBatches(confirmedRows.slice(savedIds.length), async (batch) => {
-      const records = await measurements.insertMany(
-        batch.map(({ measurement }) => ({ ...measurement, wellId })),
-      );
-      setSavedIds((ids) => ids.concat(records.map(({ id }) => id)));
-    });
+    return measurements.insertInBatches(
+      confirmedRows.slice(savedIds.length).map(({ measurement }) => ({ ...measurement, wellId })),
+      (batchIds) => setSavedIds((ids) => ids.concat(batchIds)),
+    );
   });
 
-  const undoAction = useAsyncAction(() =>
-    writeInBatches(savedIds.slice(deletedCount), async (ids) => {
-      await measurements.markManyDeleted(ids);
-      setDeletedCount((count) => count + ids.length);
-    }),
-  );
+  const undoAction = useAsyncAction(async () => {
+    await measurements.markManyDeleted(savedIds, (batchIds) =>
+      setDeletedCount((count) => count + batchIds.length),
+    );
+    // No batch reports a record that another device has already deleted.
+    setDeletedCount(savedIds.length);
+  });
 
   function resetWriter() {
     setRows([]);
