@@ -2,7 +2,7 @@ import { MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT, MAX_UNPACKED_BYTE_COUNT } from '@we
 import { zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { buildHourlyCsv, buildWorkbook } from './support/build-files.ts';
-import { previewFile } from './support/import-file.ts';
+import { planFile, previewFile } from './support/import-file.ts';
 
 describe('data rows', () => {
   it.each([
@@ -33,6 +33,18 @@ describe('data rows', () => {
     expect(rowNumbers).toEqual([2, 4]);
   });
 
+  it('include a first row with a status and an invalid date', async () => {
+    const { rowNumbers } = await previewFile('Date,Level\nspring,dry\n2024-03-01,12');
+    expect(rowNumbers).toEqual([2, 3]);
+  });
+
+  it('form a second table below a different unit row', async () => {
+    const { tables } = await previewFile(
+      'Date,Level\n,m\n2024-03-01,12\nDate,Level\n,ft\n2024-04-01,39',
+    );
+    expect(tables.map(({ headers }) => headers[1])).toEqual(['Level m', 'Level ft']);
+  });
+
   it('form a second table below a different header', async () => {
     const { tables } = await previewFile(
       'Date,Level (m)\n2024-03-01,12\nDate,Level (ft)\n2024-04-01,39',
@@ -60,8 +72,41 @@ describe('the suggested mapping', () => {
   });
 });
 
-it('does not take the well name "#2 North" for a comment', async () => {
-  expect((await previewFile('Well,Date,Level\n#2 North,2024-03-01,12')).rows).toHaveLength(1);
+it.each(['#2 North', '#1A', '#MW-3'])(
+  'does not take the well name "%s" for a comment',
+  async (name) => {
+    expect((await previewFile(`Well,Date,Level\n${name},2024-03-01,12`)).rows).toHaveLength(1);
+  },
+);
+
+it.each(['Monitoring well', 'MonitoringLocationIdentifier', 'State Well Number'])(
+  'suggests "%s" as the well column',
+  async (header) => {
+    const { suggestedMapping } = await previewFile(`${header},Date,Level\nA,2024-03-01,12`);
+    expect(suggestedMapping.wellColumnIndex).toBe(0);
+  },
+);
+
+it.each([
+  ['an AM/PM column', 'Date,Time,AM/PM,Level\n2024-03-01,1:30,PM,12', '13:30'],
+  ['the initials PM', 'Date,Time,By,Level\n2024-03-01,8:00,PM,12', '08:00'],
+  ['a duration column', 'Date,Level,Pumped for\n2024-03-01 14:00,12,0:30', '14:00'],
+  ['a date at midnight', 'Date,Sampled,Level\n2024-03-01 0:00,9:15,12', '09:15'],
+])('reads the time of day beside %s', async (_, text, expectedTime) => {
+  const { measurements } = await planFile(text);
+  expect(measurements).toMatchObject([{ takenAt: `2024-03-01T${expectedTime}:00+00:00` }]);
+});
+
+it.each([
+  ['UTF-8', '', 'utf8'],
+  ['UTF-16', '\uFEFF', 'utf16le'],
+  ['Windows-1252', '', 'latin1'],
+] as const)('decodes %s', async (_, byteOrderMark, encoding) => {
+  const text = `${byteOrderMark}Datum\tm³/h\tBemerkung\r\n13.03.2024\t1,2\ttrüb\r\n`;
+  expect(await previewFile(Buffer.from(text, encoding))).toMatchObject({
+    headers: ['Datum', 'm³/h', 'Bemerkung'],
+    rows: [['13.03.2024', '1,2', 'trüb']],
+  });
 });
 
 it('distinguishes wells with one name by their id', async () => {
@@ -103,7 +148,11 @@ describe('limits and invalid files', () => {
       () => zipSync({ 'sheet.xml': new Uint8Array(MAX_UNPACKED_BYTE_COUNT + 1) }, { level: 1 }),
     ],
     ['a truncated workbook', 'unsupported_format', () => buildWorkbook({ Log: [] }).slice(0, 90)],
-    ['UTF-16 text', 'unsupported_format', () => Buffer.from('2024-03-01,12', 'utf16le')],
+    [
+      'UTF-16 text without a BOM',
+      'unsupported_format',
+      () => Buffer.from('2024-03-01,12', 'utf16le'),
+    ],
     ['an empty file', 'no_table', () => ''],
     ['a header alone', 'no_table', () => 'Date,Level'],
   ])('rejects %s as %s', async (_, reason, buildContent) => {

@@ -12,11 +12,15 @@ type Block = { preamble: Line[]; header: string[]; body: Line[] };
 
 /** Excludes a well number such as "#2", and a spreadsheet's error values. */
 const COMMENT_START = /^(#(?!\d+( |$)|#+$|N\/A|[A-Z0/]+[!?]$)|\/\/)/;
+const HASH_PREFIXED_NAME = /^#\w/;
 /** The width and type of a column in the RDB format, such as "10d". */
 const COLUMN_DEFINITION = /^\d+[sdn]$/;
 
 function isComment({ cells }: Line): boolean {
-  return COMMENT_START.test(getCell(cells, 0));
+  const firstCell = getCell(cells, 0);
+  // In a row with a date, "#1A" is the name of a well.
+  if (HASH_PREFIXED_NAME.test(firstCell) && cells.some(isDateCell)) return false;
+  return COMMENT_START.test(firstCell);
 }
 
 function isTitle({ cells }: Line): boolean {
@@ -35,6 +39,16 @@ function isHeaderCandidate({ cells }: Line): boolean {
   return (
     filledCells.length > 1 && !filledCells.some((cell) => isNumberCell(cell) || isDateCell(cell))
   );
+}
+
+function isDataCell(cell: string): boolean {
+  const status = matchKeyword(cell, STATUS_KEYWORDS);
+  return /^[+-]?\d/.test(cell) || isDateCell(cell) || status === 'dry' || status === 'flowing';
+}
+
+/** Returns the cells of the line below a header, unless it holds data. */
+function getUnitCells(line: Line | undefined): string[] | undefined {
+  return line?.cells.some(isDataCell) ? undefined : line?.cells;
 }
 
 /** Prefers a line that names the date column, then the widest, then the nearest to the data. */
@@ -60,12 +74,12 @@ function popTitles(lines: Line[]): Line[] {
 
 /**
  * Starts a block at each further header, because its unit or its well may differ. A header that
- * repeats without a title is only a page break.
+ * repeats without a title or other units is only a page break.
  */
 function splitBlock({ preamble, header, body }: Block, dateColumnIndex: number): Block[] {
   let block: Block = { preamble, header, body: [] };
   const blocks = [block];
-  for (const line of body) {
+  for (const [index, line] of body.entries()) {
     const dateCell = getCell(line.cells, dateColumnIndex);
     const isHeader =
       /^\D/.test(dateCell) &&
@@ -76,7 +90,10 @@ function splitBlock({ preamble, header, body }: Block, dateColumnIndex: number):
       continue;
     }
     const titles = popTitles(block.body);
-    if (titles.length > 0 || line.cells.join() !== block.header.join()) {
+    const units = getUnitCells(body[index + 1]);
+    const hasOtherUnits =
+      units !== undefined && units.join() !== getUnitCells(block.body[0])?.join();
+    if (titles.length > 0 || hasOtherUnits || line.cells.join() !== block.header.join()) {
       block = { preamble: titles, header: line.cells, body: [] };
       blocks.push(block);
     }
@@ -88,16 +105,15 @@ function splitBlock({ preamble, header, body }: Block, dateColumnIndex: number):
 function createTable({ preamble, header, body }: Block, sheetName: string | undefined): Table {
   const [firstLine] = body;
   const firstCells = listFilledCells(firstLine?.cells ?? []);
-  const hasUnitRow = firstCells.every((cell) => !/^[+-]?\d/.test(cell) && !isDateCell(cell));
   const hasDefinitionRow = firstCells.every((cell) => COLUMN_DEFINITION.test(cell));
-  const units = hasUnitRow && firstLine ? firstLine.cells : [];
-  const dataLines = hasUnitRow || hasDefinitionRow ? body.slice(1) : body;
+  const units = getUnitCells(firstLine);
+  const dataLines = units || hasDefinitionRow ? body.slice(1) : body;
   const columnCount = Math.max(header.length, max(dataLines, ({ cells }) => cells.length) ?? 0);
   return {
     sheetName,
     preamble: preamble.map(({ cells }) => listFilledCells(cells).join(' ')),
     headers: Array.from({ length: columnCount }, (_, index) =>
-      `${getCell(header, index)} ${getCell(units, index)}`.trim(),
+      `${getCell(header, index)} ${getCell(units ?? [], index)}`.trim(),
     ),
     expectedCellCount: header.at(-1) ? header.length : undefined,
     rows: dataLines.map(({ cells }) => cells),

@@ -14,7 +14,8 @@ export function readTimestamp(row: readonly string[], options: ImportOptions, no
   const date = parseDate(dateParts.dateText, options.dateOrder, now.getFullYear());
   if (date === undefined) throw new RowError('invalid_date', dateCell);
 
-  const timeText = getCell(row, mapping.timeColumnIndex) || dateParts.timeText || '00:00';
+  const clockText = getCell(row, mapping.timeColumnIndex) || dateParts.timeText || '00:00';
+  const timeText = `${clockText} ${getCell(row, mapping.dayPeriodColumnIndex)}`.trim();
   const timeParts = parseTime(timeText);
   if (timeParts === undefined) throw new RowError('invalid_time', timeText);
 

@@ -9,10 +9,6 @@ import type { Sheet } from './types.ts';
 /** A time-only cell is a date on day zero of the 1900 or the 1904 date system. */
 const DAY_ZERO_PREFIX = /^(1899-12-30|1904-01-01) /;
 
-export function isZipFile(bytes: Uint8Array): boolean {
-  return [0x50, 0x4b, 0x03, 0x04].every((byte, index) => bytes[index] === byte);
-}
-
 /**
  * Returns the XML entries in an uncompressed ZIP file. read-excel-file has no size limit, and
  * inflates an entry of 512 KB or more in a Worker, which Hermes lacks.

@@ -1,6 +1,6 @@
 import { greatest } from 'd3-array';
 import { getCell, listFilledCells, normalizeWords } from './cells.ts';
-import { isDateCell } from './date-cell.ts';
+import { isDateCell, splitDateCell } from './date-cell.ts';
 import { findDateColumnIndex, isDateHeader } from './date-column.ts';
 import { KIND_KEYWORDS, matchKeyword, STATUS_KEYWORDS } from './keywords.ts';
 import { SAMPLE_ROW_COUNT } from './limits.ts';
@@ -11,8 +11,11 @@ import type { ColumnMapping, Table } from './types.ts';
 type Column = { index: number; header: string; cells: string[] };
 
 const WELL_HEADER =
-  /^(well|site|station|location|locatie|bore(hole)?|piezometer|brunnen|messstelle|puits|pozo|name)( ?(name|id|no|nr|number|code))?$/;
+  /^((monitoring|observation|state|local) )?(well|site|station|location|locatie|bore(hole)?|piezometer|brunnen|bohrung|messstelle|puits|pozo|name)( ?(name|id|no|nr|number|code|identifier|ref))?$/;
 const TIME_HEADER = /^(time|uhrzeit|zeit|tijd|heure|hora)( of day| utc| local)?$|\btm$/;
+/** Excludes other headers, since "AM" and "PM" may be an observer's initials. */
+const DAY_PERIOD_HEADER = /^(am[/ ]*pm)?$/;
+const DAY_PERIOD = /^[ap]\.?m\.?$/i;
 const DURATION_HEADER = /\b(run|duration|elapsed|fill)/;
 const FLOW_HEADER = /^(?!specific).*\b(flow|yield|discharge|gpm|lpm)\b/;
 /** In order of preference. */
@@ -52,8 +55,16 @@ function findWellColumnIndex(columns: Column[]): number | undefined {
   return greatest(candidates, ({ cells }) => new Set(cells).size)?.index;
 }
 
-function findTimeColumnIndex(columns: Column[]): number | undefined {
-  const candidates = columns.filter(({ header }) => !DURATION_HEADER.test(header));
+function hasTimeOfDay(dateCell: string): boolean {
+  const time = parseTime(splitDateCell(dateCell).timeText)?.time;
+  return time !== undefined && time !== '00:00:00';
+}
+
+/** Beside dates that have a time, another column of H:MM cells is more likely a duration. */
+function findTimeColumnIndex(columns: Column[], dateCells: string[]): number | undefined {
+  const candidates = dateCells.some(hasTimeOfDay)
+    ? columns.filter(({ header }) => TIME_HEADER.test(header))
+    : columns.filter(({ header }) => !DURATION_HEADER.test(header));
   return (
     filterByContent(candidates, (cell) => cell.includes(':') && parseTime(cell))[0] ??
     candidates.find(({ header, cells }) => TIME_HEADER.test(header) && !cells.some(isDateCell))
@@ -77,7 +88,10 @@ export function suggestMapping({ headers, rows }: Table): ColumnMapping {
   const dateColumnIndex =
     namedDateColumns.length === 1 ? namedDateColumns[0]?.index : findDateColumnIndex(sampleRows);
   const columns = allColumns.filter(({ index }) => index !== dateColumnIndex);
-  const timeColumnIndex = findTimeColumnIndex(columns);
+  const timeColumnIndex = findTimeColumnIndex(
+    columns,
+    sampleRows.map((row) => getCell(row, dateColumnIndex)),
+  );
   const numericColumns = columns.filter(
     ({ index, cells }) => index !== timeColumnIndex && cells.some(isNumberCell),
   );
@@ -93,6 +107,10 @@ export function suggestMapping({ headers, rows }: Table): ColumnMapping {
   return {
     dateColumnIndex,
     timeColumnIndex,
+    dayPeriodColumnIndex: findByHeader(
+      filterByContent(textColumns, (cell) => DAY_PERIOD.test(cell)),
+      DAY_PERIOD_HEADER,
+    ),
     timeZoneColumnIndex: findByHeader(columns, /\b(tz|time ?zone|utc offset)\b/),
     valueColumnIndex: findValueColumnIndex(numericColumns),
     unitColumnIndex: findByHeader(textColumns, /^((level|depth|value) )?(units?|uom)\b/),

@@ -21,6 +21,8 @@ export type Table = {
 export type ColumnMapping = {
   dateColumnIndex?: number;
   timeColumnIndex?: number;
+  /** The column that holds only AM or PM. */
+  dayPeriodColumnIndex?: number;
   timeZoneColumnIndex?: number;
   valueColumnIndex?: number;
   unitColumnIndex?: number;

@@ -26,6 +26,7 @@ const SAMPLE_CELL_COUNT = 2;
 const COLUMN_FIELDS: { key: keyof ColumnMapping; label: string; isAlwaysShown?: boolean }[] = [
   { key: 'dateColumnIndex', label: 'Date', isAlwaysShown: true },
   { key: 'timeColumnIndex', label: 'Time of day' },
+  { key: 'dayPeriodColumnIndex', label: 'AM or PM' },
   { key: 'timeZoneColumnIndex', label: 'Time zone' },
   { key: 'valueColumnIndex', label: 'Level or depth', isAlwaysShown: true },
   { key: 'unitColumnIndex', label: 'Unit' },

@@ -36,6 +36,7 @@ function ComparisonRow({ row, mapping }: { row: AcceptedRow; mapping: ColumnMapp
   const timeCells = [
     mapping.dateColumnIndex,
     mapping.timeColumnIndex,
+    mapping.dayPeriodColumnIndex,
     mapping.timeZoneColumnIndex,
   ].map((index) => getCell(cells, index));
   const valueCell =
