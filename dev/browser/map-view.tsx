@@ -9,7 +9,7 @@ import {
   type MapRef,
 } from '@vis.gl/react-maplibre';
 import { kebabCase } from 'es-toolkit';
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 import type { MapLayer, MapViewProps } from '../../mobile/src/platform/map/types.ts';
 
 /** copy-map-worker.ts puts this file into public/, since Metro cannot bundle a module worker. */
@@ -23,11 +23,13 @@ function renderLayer({ id, type, paint }: MapLayer) {
 /** Draws the phone's style and layers with MapLibre: the web build of @rnmapbox/maps cannot. */
 export function MapView(props: MapViewProps) {
   const { styleUrl, sources, markers, camera, bottomInset, onIdle, onPress, onError } = props;
-  const mapRef = useRef<MapRef>(null);
+  // MapLibre loads asynchronously, so camera can change before the map exists.
+  const [mapHandle, setMapHandle] = useState<MapRef | null>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    mapRef.current?.easeTo(camera);
-  }, [camera]);
+    mapHandle?.easeTo(camera);
+  }, [mapHandle, camera]);
 
   function reportViewport({ target: map }: MapEvent) {
     const [southWest, northEast] = map.getBounds().toArray();
@@ -37,7 +39,7 @@ export function MapView(props: MapViewProps) {
 
   return (
     <Map
-      ref={mapRef}
+      ref={setMapHandle}
       workerUrl={WORKER_URL}
       style={{ position: 'absolute' }}
       mapStyle={styleUrl}
@@ -48,7 +50,10 @@ export function MapView(props: MapViewProps) {
       }}
       attributionControl={false}
       dragRotate={false}
-      onLoad={reportViewport}
+      onLoad={(event) => {
+        setIsLoaded(true);
+        reportViewport(event);
+      }}
       onMoveEnd={reportViewport}
       onClick={({ lngLat }) => onPress({ lat: lngLat.lat, lon: lngLat.lng })}
       onError={({ error }) => {
@@ -61,17 +66,19 @@ export function MapView(props: MapViewProps) {
         position="bottom-left"
         style={{ marginBottom: bottomInset, colorScheme: 'light', color: 'CanvasText' }}
       />
-      {sources.map(({ id, data, layers }) => (
-        <Source key={id} id={id} type="geojson" data={data}>
-          {layers.map(renderLayer)}
-        </Source>
-      ))}
+      {/* Sources that mount while the style loads add their layers in an undefined order. */}
+      {isLoaded &&
+        sources.map(({ id, data, layers }) => (
+          <Source key={id} id={id} type="geojson" data={data}>
+            {layers.map(renderLayer)}
+          </Source>
+        ))}
       {markers.map(({ id, coordinates: { lat, lon }, element }) => (
         <Marker
           key={id}
           latitude={lat}
           longitude={lon}
-          anchor="top"
+
           style={{ pointerEvents: 'none' }}
         >
           {element}

@@ -14,19 +14,14 @@ import { SPACING } from '../../ui/theme/metrics.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { CellSummary } from './cell-summary.tsx';
 import { EMPTY_REGION_TEXT, formatDistance, ROUNDING_NOTE } from './cell-text.ts';
-import { computeDistanceM, findCellAt, getCellKey, getCenter } from './geography.ts';
+import { computeCellDistanceM, getCellKey } from './geography.ts';
 import type { CellsResult } from './use-map-cells.ts';
 
 /** name completes the phrase "2 km from". */
 type Origin = Coordinates & { name: string };
 
-/** Returns the distance to the cell's centre, or 0 when the cell contains origin. */
-function getCellDistanceM(cell: MapCell, origin: Origin): number {
-  return findCellAt([cell], origin) ? 0 : computeDistanceM(origin, getCenter(cell.bounds));
-}
-
 function formatCellDistance(cell: MapCell, origin: Origin, formatter: Formatter): string {
-  const distanceM = getCellDistanceM(cell, origin);
+  const distanceM = computeCellDistanceM(cell, origin);
   return distanceM === 0
     ? `Around ${origin.name}`
     : `${formatDistance(distanceM, formatter)} from ${origin.name}`;
@@ -34,7 +29,7 @@ function formatCellDistance(cell: MapCell, origin: Origin, formatter: Formatter)
 
 function sortCells(cells: MapCell[], origin?: Origin): MapCell[] {
   if (!origin) return sortBy(cells, [(cell) => -cell.count]);
-  const entries = cells.map((cell) => ({ ...cell, distanceM: getCellDistanceM(cell, origin) }));
+  const entries = cells.map((cell) => ({ ...cell, distanceM: computeCellDistanceM(cell, origin) }));
   return sortBy(entries, ['distanceM', 'cellSizeM']);
 }
 

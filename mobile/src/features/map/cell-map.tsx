@@ -25,7 +25,7 @@ export function CellMap(props: CellMapProps) {
   return (
     <MapView
       sources={sources}
-      markers={createWideCellLabels(cells, viewport.currentCamera)}
+      markers={createWideCellLabels(cells, viewport.region)}
       camera={hasNewTarget ? viewport.targetCamera : initialViewport.currentCamera}
       bottomInset={PANEL_OVERLAP}
       {...viewProps}

@@ -1,5 +1,6 @@
 import type { MapCell } from '@well/domain/map';
 import type { ReactNode } from 'react';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { Badge } from '../../ui/badge.tsx';
 import { Figure } from '../../ui/figure.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -9,9 +10,13 @@ import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { formatCellSize, formatTrend, WARNING_SHARE_TEXTS } from './cell-text.ts';
 import { classifyTrend } from './trend-classes.ts';
 
-function Statistic({ label, children }: { label: string; children: ReactNode }) {
+const MIN_WARNING_COLUMN_WIDTH = 88;
+
+type StatisticProps = { label: string; style?: ViewStyle; children: ReactNode };
+
+function Statistic({ label, style, children }: StatisticProps) {
   return (
-    <Column style={{ flexGrow: 1, maxWidth: '100%' }}>
+    <Column style={[{ flexGrow: 1, maxWidth: '100%' }, style]}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
@@ -33,6 +38,7 @@ function RoundedLength({ lengthM }: { lengthM: number | null }) {
 
 export function CellSummary({ cell, note }: { cell: MapCell; note?: string }) {
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const { tone, icon } = classifyTrend(cell.trendMPerYear);
   return (
     <Column accessible gap="md">
@@ -52,7 +58,10 @@ export function CellSummary({ cell, note }: { cell: MapCell; note?: string }) {
         <Statistic label="Median depth">
           <RoundedLength lengthM={cell.medianDepthM} />
         </Statistic>
-        <Statistic label="With warnings">
+        <Statistic
+          label="With warnings"
+          style={{ flexGrow: 3, flexBasis: MIN_WARNING_COLUMN_WIDTH * fontScale }}
+        >
           <Text variant="label">{WARNING_SHARE_TEXTS[cell.warningShare]}</Text>
         </Statistic>
       </Row>

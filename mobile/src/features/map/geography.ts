@@ -1,8 +1,10 @@
 import type { Bounds, MapCell } from '@well/domain/map';
 import type { Well } from '@well/domain/records';
-import { minBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import type { Coordinates } from '../../platform/map/types.ts';
+import { MIN_TOUCH_TARGET_SIZE } from '../../ui/theme/metrics.ts';
 
+const TILE_SIZE_DP = 512;
 const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -23,7 +25,7 @@ export function getCenter([west, south, east, north]: Bounds): Coordinates {
 }
 
 /** Returns the great-circle distance, by the haversine formula. */
-export function computeDistanceM(from: Coordinates, to: Coordinates): number {
+function computeDistanceM(from: Coordinates, to: Coordinates): number {
   const haversine =
     Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
     Math.cos(from.lat * RADIANS_PER_DEGREE) *
@@ -40,12 +42,30 @@ export function isWideCell(cell: MapCell): boolean {
   return cell.cellSizeM === 8000;
 }
 
-/** Returns the smallest cell that contains the point, since 500 m cells lie inside 8 km cells. */
-export function findCellAt(cells: MapCell[], point: Coordinates): MapCell | undefined {
+function containsPoint(
+  { bounds: [west, south, east, north] }: MapCell,
+  point: Coordinates,
+): boolean {
   const lon = wrapLongitude(point.lon);
-  const containingCells = cells.filter(
-    ({ bounds: [west, south, east, north] }) =>
-      lon >= west && lon < east && point.lat >= south && point.lat < north,
+  return lon >= west && lon < east && point.lat >= south && point.lat < north;
+}
+
+/** Returns the distance to the cell's centre, or 0 when the cell contains point. */
+export function computeCellDistanceM(cell: MapCell, point: Coordinates): number {
+  return containsPoint(cell, point) ? 0 : computeDistanceM(point, getCenter(cell.bounds));
+}
+
+/** Gives each cell a full touch target, and prefers a 500 m cell to the 8 km cell around it. */
+export function findPressedCell(
+  cells: MapCell[],
+  point: Coordinates,
+  zoom: number,
+): MapCell | undefined {
+  const parallelLengthM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(point.lat * RADIANS_PER_DEGREE);
+  const metersPerDp = parallelLengthM / (TILE_SIZE_DP * 2 ** zoom);
+  const getDistanceM = (cell: MapCell) => computeCellDistanceM(cell, point);
+  const candidates = cells.filter(
+    (cell) => getDistanceM(cell) <= (metersPerDp * MIN_TOUCH_TARGET_SIZE) / 2,
   );
-  return minBy(containingCells, (cell) => cell.cellSizeM);
+  return sortBy(candidates, ['cellSizeM', getDistanceM])[0];
 }

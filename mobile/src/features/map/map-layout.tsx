@@ -11,19 +11,24 @@ export const PANEL_OVERLAP = RADII.card;
 type MapLayoutProps = {
   map: ReactNode;
   legend: ReactNode;
+  /** Shown over the map. In the panel they would resize the map, which starts another request. */
+  notices: ReactNode;
   buttons: ReactNode;
   /** The content of the bottom panel. */
   children: ReactNode;
 };
 
-export function MapLayout({ map, legend, buttons, children }: MapLayoutProps) {
+export function MapLayout({ map, legend, notices, buttons, children }: MapLayoutProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <Column fill style={{ backgroundColor: colors.background }}>
       <Column fill>
         {map}
-        <Column style={[styles.legend, { top: insets.top + SPACING.md }]}>{legend}</Column>
+        <Column gap="sm" style={[styles.legend, { top: insets.top + SPACING.md }]}>
+          {legend}
+          {notices}
+        </Column>
         <Column gap="sm" style={styles.buttons}>
           {buttons}
         </Column>

@@ -59,12 +59,17 @@ export function createMapSources(
         {
           id: 'wide-cell-fill',
           type: 'fill',
-          paint: { fillColor: ['get', 'fillColor'], fillOpacity: 0.3 },
+          paint: { fillColor: ['get', 'fillColor'], fillOpacity: 0.18 },
+        },
+        {
+          id: 'wide-cell-border',
+          type: 'line',
+          paint: { lineColor: ['get', 'fillColor'], lineWidth: 5, lineOpacity: 0.7 },
         },
         {
           id: 'wide-cell-outline',
           type: 'line',
-          paint: { lineColor: colors.textMuted, lineWidth: 1.5, lineDasharray: [3, 2] },
+          paint: { lineColor: colors.text, lineWidth: 1.5, lineDasharray: [3, 2] },
         },
       ],
     },

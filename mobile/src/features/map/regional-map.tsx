@@ -15,7 +15,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { CellList } from './cell-list.tsx';
 import { CellMap } from './cell-map.tsx';
-import { findCellAt, getCellKey, hasLocation } from './geography.ts';
+import { findPressedCell, getCellKey, hasLocation } from './geography.ts';
 import { MapButton } from './map-button.tsx';
 import { MapLayout } from './map-layout.tsx';
 import { MapLegend } from './map-legend.tsx';
@@ -96,6 +96,7 @@ export function RegionalMap({ api, serverUrl, wells }: RegionalMapProps) {
     );
   }
 
+  const { zoom } = viewport.currentCamera;
   // The selection follows the latest response, in which the cell may have changed or be absent.
   const selectedCell =
     pressedCell && result.cells.find((cell) => getCellKey(cell) === getCellKey(pressedCell));
@@ -112,11 +113,12 @@ export function RegionalMap({ api, serverUrl, wells }: RegionalMapProps) {
           wells={locatedWells}
           gpsFix={gpsFix}
           onIdle={updateViewport}
-          onPress={(point) => setPressedCell(findCellAt(result.cells, point))}
+          onPress={(point) => setPressedCell(findPressedCell(result.cells, point, zoom))}
           onError={() => setMode('mapFailed')}
         />
       }
       legend={<MapLegend hasWells={locatedWells.length > 0} />}
+      notices={notices}
       buttons={
         <>
           <MapButton label="Show list" icon={List} onPress={() => setMode('list')} />
@@ -124,8 +126,7 @@ export function RegionalMap({ api, serverUrl, wells }: RegionalMapProps) {
         </>
       }
     >
-      {notices}
-      <SelectionDetails cell={selectedCell} result={result} zoom={viewport.currentCamera.zoom} />
+      <SelectionDetails cell={selectedCell} result={result} zoom={zoom} />
       <Column>
         <Divider />
         <SharingSwitch wells={wells} />

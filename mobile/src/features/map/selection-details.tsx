@@ -6,8 +6,8 @@ import { CellSummary } from './cell-summary.tsx';
 import { EMPTY_REGION_TEXT, ROUNDING_NOTE } from './cell-text.ts';
 import type { CellsResult } from './use-map-cells.ts';
 
-/** Below this zoom even an 8 km cell is too small to tap. */
-const MIN_SELECTION_ZOOM = 6;
+/** Below this zoom even an 8 km cell is too small to see. */
+const MIN_LEGIBLE_ZOOM = 6;
 
 type SelectionDetailsProps = { cell?: MapCell; result: CellsResult; zoom: number };
 
@@ -25,7 +25,7 @@ export function SelectionDetails({
   if (cells.length > 0) {
     return (
       <Text color="textMuted">
-        {zoom < MIN_SELECTION_ZOOM
+        {zoom < MIN_LEGIBLE_ZOOM
           ? 'Zoom in or use your location to see areas.'
           : 'Tap a square to see its water levels.'}
       </Text>

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import type { Coordinates, MapCamera } from '../../platform/map/types.ts';
 import { convertToRegion, type Region } from './request-bounds.ts';
 
-/** A 500 m cell is about 40 dp wide at this zoom and 50° latitude. */
-const LOCAL_ZOOM = 12;
+/** A 500 m cell is about 30 dp wide at this zoom and 50° latitude. */
+const LOCAL_ZOOM = 11.5;
 /** Covers a phone's screen at LOCAL_ZOOM, until the map view reports its bounds. */
 const LOCAL_SPAN_DEG = 0.15;
 const WORLD_CENTER = { lat: 0, lon: 0 };

@@ -75,7 +75,7 @@ export function MapboxView(props: MapViewProps) {
         </ShapeSource>
       ))}
       {markers.map(({ id, coordinates: { lat, lon }, element }) => (
-        <MarkerView key={id} coordinate={[lon, lat]} anchor={{ x: 0.5, y: 0 }} pointerEvents="none">
+        <MarkerView key={id} coordinate={[lon, lat]} pointerEvents="none">
           {element}
         </MarkerView>
       ))}

@@ -13,7 +13,7 @@ export type MapLayer =
 
 export type MapSource = { id: string; data: FeatureCollection; layers: MapLayer[] };
 
-/** A view whose top edge is centred on coordinates. It receives no touches. */
+/** A view centred on coordinates. It receives no touches. */
 export type MapMarker = { id: string; coordinates: Coordinates; element: ReactElement };
 
 export type MapCamera = { center: Coordinates; zoom: number };
