@@ -8,6 +8,8 @@ import { createDeletionPageRoutes } from './deletion-page/routes.ts';
 import { createHealthRoutes } from './health/routes.ts';
 import { logRequests } from './http/log-requests.ts';
 import { DEFAULT_RATE_LIMITS, limitRate, type RateLimits } from './http/rate-limit.ts';
+import { createBaseMapRoutes, type BaseMapOptions } from './map/base-map/routes.ts';
+import { createMapCellRoutes } from './map/routes.ts';
 import { createPhotoRoutes } from './photos/routes.ts';
 import type { Services } from './services.ts';
 import { createSyncRoutes } from './sync/routes.ts';
@@ -15,7 +17,7 @@ import { createSyncRoutes } from './sync/routes.ts';
 /** Applies to /auth and /account. The sync and photo routes set their own limits. */
 const MAX_ACCOUNT_BODY_BYTES = 16 * 1024;
 
-export type AppOptions = {
+export type AppOptions = BaseMapOptions & {
   rateLimits?: RateLimits;
   trustedProxyCount?: number;
   /** Runs before the limits and the routes. */
@@ -24,7 +26,12 @@ export type AppOptions = {
 
 export function createApp(
   services: Services,
-  { rateLimits = DEFAULT_RATE_LIMITS, trustedProxyCount = 0, middleware = [] }: AppOptions = {},
+  {
+    rateLimits = DEFAULT_RATE_LIMITS,
+    trustedProxyCount = 0,
+    middleware = [],
+    ...baseMapOptions
+  }: AppOptions = {},
 ): Hono {
   const limitBody = bodyLimit({
     maxSize: MAX_ACCOUNT_BODY_BYTES,
@@ -37,7 +44,7 @@ export function createApp(
   app.use(async (context, next) => {
     await next();
     // 410 is cacheable by default, and a cached one would wipe the next account on that phone.
-    context.header('Cache-Control', 'no-store');
+    if (!context.res.headers.has('Cache-Control')) context.header('Cache-Control', 'no-store');
   });
   app.use('/auth/*', limitRate(rateLimits.auth, trustedProxyCount), limitBody);
   app.use('/account/*', limitBody);
@@ -51,6 +58,8 @@ export function createApp(
   );
   app.route('/sync', createSyncRoutes(services));
   app.route('/photos', createPhotoRoutes(services));
+  app.route('/map/cells', createMapCellRoutes(services));
+  app.route('/map', createBaseMapRoutes(baseMapOptions, trustedProxyCount));
 
   app.notFound((context) => context.json({ error: 'not_found' }, 404));
   app.onError((error, context) => {

@@ -15,6 +15,10 @@ function isSmtpUrl(text: string): boolean {
   return /^smtps?:\/\/[^/]/.test(text) && URL.canParse(text);
 }
 
+function defineOptionalText() {
+  return string().transform((text: string) => text.trim() || undefined);
+}
+
 const storageSchema = object({
   DATA_DIRECTORY: defineText('the directory for the SQLite file and the photos'),
   BACKUP_DIRECTORY: defineText('the directory for backups, on another volume'),
@@ -34,6 +38,15 @@ const environmentSchema = storageSchema.shape({
     test: (text) => !text || isSmtpUrl(text),
   }),
   MAIL_FROM: defineText('the sender address').email(),
+  PUBLIC_URL: defineOptionalText().matches(
+    /^https?:\/\/[^\s/?#][^\s?#]*$/,
+    '${path} must be an http:// or https:// URL without a query',
+  ),
+  MAP_PMTILES_PATH: defineOptionalText(),
+  MAP_GLYPHS_URL: defineOptionalText().matches(
+    /^https?:\/\/.+\{fontstack\}.+\{range\}/,
+    '${path} must be a URL that contains {fontstack} and {range}',
+  ),
 });
 
 export type StorageConfig = { dataDirectory: string; backupDirectory: string };
@@ -42,6 +55,9 @@ export type ServerConfig = StorageConfig & {
   port: number;
   trustedProxyCount: number;
   sessionSecret: string;
+  publicUrl?: string;
+  pmtilesPath?: string;
+  glyphsUrl?: string;
 };
 
 type ProductionConfig = ServerConfig & {
@@ -64,6 +80,9 @@ export function parseEnvironment(environment: NodeJS.ProcessEnv): ProductionConf
     port: variables.PORT,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     sessionSecret: variables.SESSION_SECRET,
+    publicUrl: variables.PUBLIC_URL,
+    pmtilesPath: variables.MAP_PMTILES_PATH,
+    glyphsUrl: variables.MAP_GLYPHS_URL,
     googleClientIds: variables.GOOGLE_CLIENT_IDS.split(',').map((clientId) => clientId.trim()),
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,

@@ -4,6 +4,7 @@ import { deleteExpiredRefreshTokens } from './auth/refresh-tokens.ts';
 import { createBackupIfDue, deleteExpiredBackups } from './backups/backup-schedule.ts';
 import type { StorageConfig } from './environment.ts';
 import { sendQueuedMail } from './mail/outbox.ts';
+import { recomputeMapCellsIfDue } from './map/recompute-map-cells.ts';
 import type { Job } from './scheduler.ts';
 import type { Services } from './services.ts';
 import { purgeDeletedRecords } from './sync/purge.ts';
@@ -12,7 +13,12 @@ const EVERY_5_SECONDS = '*/5 * * * * *';
 const EVERY_10_MINUTES = '*/10 * * * *';
 const HOURLY = '@hourly';
 
-export function createJobs(services: Services, storage: StorageConfig): Job[] {
+/** signal aborts the map job, which can outlast the shutdown timeout. */
+export function createJobs(
+  services: Services,
+  storage: StorageConfig,
+  signal?: AbortSignal,
+): Job[] {
   const { backupDirectory, getCurrentTime } = services;
   return [
     { name: 'send-mail', pattern: EVERY_5_SECONDS, run: () => sendQueuedMail(services) },
@@ -22,6 +28,7 @@ export function createJobs(services: Services, storage: StorageConfig): Job[] {
       run: () => completeDeletions(services),
     },
     { name: 'purge-records', pattern: HOURLY, run: () => purgeDeletedRecords(services) },
+    { name: 'publish-map', pattern: HOURLY, run: () => recomputeMapCellsIfDue(services, signal) },
     { name: 'expire-tokens', pattern: HOURLY, run: () => deleteExpiredRefreshTokens(services) },
     { name: 'expire-codes', pattern: HOURLY, run: () => deleteExpiredCodes(services) },
     {

@@ -9,6 +9,7 @@ import { getDataPaths } from './data-paths.ts';
 import { openDatabase } from './database/open-database.ts';
 import type { ServerConfig } from './environment.ts';
 import { createJobs } from './jobs.ts';
+import { openPmtilesBaseMap } from './map/base-map/pmtiles-base-map.ts';
 import { scheduleJob } from './scheduler.ts';
 import type { Services } from './services.ts';
 
@@ -45,7 +46,7 @@ export async function runServer(
   config: ServerConfig,
   dependencies: ServerDependencies,
 ): Promise<void> {
-  const { backupDirectory, sessionSecret, trustedProxyCount } = config;
+  const { backupDirectory, sessionSecret, trustedProxyCount, publicUrl, pmtilesPath } = config;
   const { logger, verifyIdToken, mailer, ...appOptions } = dependencies;
   const { databasePath, photoDirectory } = getDataPaths(config.dataDirectory);
   await assertDatabaseNotLost(databasePath, backupDirectory);
@@ -63,16 +64,22 @@ export async function runServer(
     mailer,
   };
 
-  const app = createApp(services, { ...appOptions, trustedProxyCount });
+  await using baseMap = pmtilesPath
+    ? await openPmtilesBaseMap(pmtilesPath, config.glyphsUrl)
+    : undefined;
+  const app = createApp(services, { ...appOptions, trustedProxyCount, publicUrl, baseMap });
   const handleRequest = getRequestListener(app.fetch);
   const server = createServer((request, response) => void handleRequest(request, response));
   const shutdownSignal = waitForShutdownSignal();
   await once(server.listen(config.port), 'listening');
   logger.info(`Listening on http://localhost:${config.port}`);
 
+  const jobController = new AbortController();
+  const jobs = createJobs(services, config, jobController.signal);
   await using scheduledJobs = new AsyncDisposableStack();
-  for (const job of createJobs(services, config)) scheduledJobs.use(scheduleJob(job, logger));
+  for (const job of jobs) scheduledJobs.use(scheduleJob(job, logger));
 
   logger.info({ signal: await shutdownSignal }, 'Shutting down');
+  jobController.abort();
   await closeServer(server);
 }

@@ -15,7 +15,14 @@ import {
   startServer,
 } from './support/account-context.ts';
 
-const TABLES_WITHOUT_OWNER = ['deletedUsers', 'metadata', 'outbox', 'userIdKey'];
+const TABLES_WITHOUT_OWNER = [
+  'deletedUsers',
+  'mapCells',
+  'mapPublication',
+  'metadata',
+  'outbox',
+  'userIdKey',
+];
 
 async function readAllTables({ services: { database } }: TestServer) {
   const rowsByTable: Record<string, unknown[]> = {};

@@ -9,6 +9,7 @@ import { getDataPaths } from '../../server/src/data-paths.ts';
 import { openDatabase } from '../../server/src/database/open-database.ts';
 import type { Mail } from '../../server/src/mail/mailer.ts';
 import { sendQueuedMail } from '../../server/src/mail/outbox.ts';
+import { recomputeMapCells } from '../../server/src/map/recompute-map-cells.ts';
 import type { Services } from '../../server/src/services.ts';
 import { verifyDevIdToken } from '../../dev/server-fakes/dev-identities.ts';
 
@@ -36,7 +37,14 @@ async function verifyAnySubject(subject: string): Promise<Identity> {
 
 /** Creates the real app. By default it accepts any subject as an ID token and throttles nothing. */
 export async function createTestServer(options: TestServerOptions = {}) {
-  const { dataDirectory, rateLimits = NO_RATE_LIMITS, trustedProxyCount, ...overrides } = options;
+  const {
+    dataDirectory,
+    rateLimits = NO_RATE_LIMITS,
+    trustedProxyCount,
+    baseMap,
+    publicUrl,
+    ...overrides
+  } = options;
   const temporaryDirectory = await mkdtemp(join(tmpdir(), 'well-server-'));
   const { databasePath, photoDirectory } = getDataPaths(dataDirectory ?? temporaryDirectory);
   await mkdir(photoDirectory, { recursive: true });
@@ -59,7 +67,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
     },
     ...overrides,
   };
-  const app = createApp(services, { rateLimits, trustedProxyCount });
+  const app = createApp(services, { rateLimits, trustedProxyCount, baseMap, publicUrl });
 
   async function postJson(path: string, body: unknown): Promise<Response> {
     const headers = { 'Content-Type': 'application/json' };
@@ -84,6 +92,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
       await sendQueuedMail(services);
       return [...sentMail];
     },
+    recomputeMapCells: () => recomputeMapCells(services),
     dispose: async (): Promise<void> => {
       await services.database.destroy();
       await rm(temporaryDirectory, { recursive: true, force: true });

@@ -3,6 +3,7 @@ import { Migrator, type Migration } from 'kysely/migration';
 import { createMetadata } from './migrations/0001-create-metadata.ts';
 import { createAccounts } from './migrations/0002-create-accounts.ts';
 import { createRecords } from './migrations/0003-create-records.ts';
+import { createMap } from './migrations/0004-create-map.ts';
 import type { DatabaseSchema } from './schema.ts';
 
 /** Applied in key order. A released migration is never edited or renamed. */
@@ -10,6 +11,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0001-create-metadata': { up: createMetadata },
   '0002-create-accounts': { up: createAccounts },
   '0003-create-records': { up: createRecords },
+  '0004-create-map': { up: createMap },
 };
 
 export async function migrateDatabase(database: Kysely<DatabaseSchema>): Promise<void> {
