@@ -25,7 +25,7 @@ export function MapView(props: MapViewProps) {
   const { styleUrl, sources, markers, camera, bottomInset, onIdle, onPress, onError } = props;
   // MapLibre loads asynchronously, so camera can change before the map exists.
   const [mapHandle, setMapHandle] = useState<MapRef | null>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const [hasStyle, setHasStyle] = useState(false);
 
   useEffect(() => {
     mapHandle?.easeTo(camera);
@@ -50,10 +50,8 @@ export function MapView(props: MapViewProps) {
       }}
       attributionControl={false}
       dragRotate={false}
-      onLoad={(event) => {
-        setIsLoaded(true);
-        reportViewport(event);
-      }}
+      onStyleData={() => setHasStyle(true)}
+      onLoad={reportViewport}
       onMoveEnd={reportViewport}
       onClick={({ lngLat }) => onPress({ lat: lngLat.lat, lon: lngLat.lng })}
       onError={({ error }) => {
@@ -67,7 +65,7 @@ export function MapView(props: MapViewProps) {
         style={{ marginBottom: bottomInset, colorScheme: 'light', color: 'CanvasText' }}
       />
       {/* Sources that mount while the style loads add their layers in an undefined order. */}
-      {isLoaded &&
+      {hasStyle &&
         sources.map(({ id, data, layers }) => (
           <Source key={id} id={id} type="geojson" data={data}>
             {layers.map(renderLayer)}
