@@ -42,7 +42,7 @@ export async function openPmtilesBaseMap(
       attribution: '<a href="https://www.openstreetmap.org/copyright">© OpenStreetMap</a>',
       glyphsUrl,
       createLayers: (flavor) =>
-        glyphsUrl ? createLabeledLayers(flavor) : (layers(SOURCE_ID, flavor) as object[]),
+        glyphsUrl ? createLabeledLayers(flavor) : layers(SOURCE_ID, flavor),
       readTile: async (zoom, x, y) => (await archive.getZxy(zoom, x, y))?.data,
       [Symbol.asyncDispose]: () => file.close(),
     };
