@@ -5,6 +5,7 @@ process.env.TZ = 'UTC';
 
 /** Name prefixes of the packages that ship ES modules, JSX, Flow or TypeScript. */
 const UNCOMPILED_PACKAGES = [
+  '@exodus/bytes',
   '@expo',
   '@react-native',
   '@shopify/flash-list',

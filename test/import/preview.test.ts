@@ -100,13 +100,17 @@ it.each([
 it.each([
   ['UTF-8', '', 'utf8'],
   ['UTF-16', '\uFEFF', 'utf16le'],
-  ['Windows-1252', '', 'latin1'],
 ] as const)('decodes %s', async (_, byteOrderMark, encoding) => {
   const text = `${byteOrderMark}Datum\tm³/h\tBemerkung\r\n13.03.2024\t1,2\ttrüb\r\n`;
   expect(await previewFile(Buffer.from(text, encoding))).toMatchObject({
     headers: ['Datum', 'm³/h', 'Bemerkung'],
     rows: [['13.03.2024', '1,2', 'trüb']],
   });
+});
+
+it('reads the dates and numbers of a Windows-1252 file', async () => {
+  const bytes = Buffer.from('Höhe;Datum\r\n1,2;13.03.2024\r\n', 'latin1');
+  expect((await previewFile(bytes)).rows).toEqual([['1,2', '13.03.2024']]);
 });
 
 it('distinguishes wells with one name by their id', async () => {

@@ -1,5 +1,5 @@
 import { greatest } from 'd3-array';
-import { hasSignature } from './file-signatures.ts';
+import { isZipFile } from './file-signatures.ts';
 import { findTables } from './find-tables.ts';
 import { assertFileSize, ImportError } from './import-error.ts';
 import { MAX_ROW_COUNT } from './limits.ts';
@@ -14,9 +14,7 @@ export type ImportPreview = TablePreview & { tables: TablePreview[] };
 /** Reads a CSV, TSV or XLSX file. Rejects with an ImportError. */
 export async function previewImport(bytes: Uint8Array): Promise<ImportPreview> {
   assertFileSize(bytes.length);
-  const sheets = hasSignature(bytes, 'zip')
-    ? await readWorkbook(bytes)
-    : [await readDelimitedText(bytes)];
+  const sheets = isZipFile(bytes) ? await readWorkbook(bytes) : [await readDelimitedText(bytes)];
   const tables = sheets.flatMap(findTables).map((table) => {
     if (table.rows.length > MAX_ROW_COUNT) throw new ImportError('too_many_rows');
     return { ...table, suggestedMapping: suggestMapping(table) };

@@ -1,8 +1,8 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { greatest } from 'd3-array';
 import Papa from 'papaparse';
 import { forEachInChunks } from './chunks.ts';
 import { isDateCell } from './date-cell.ts';
-import { decodeText } from './decode-text.ts';
 import { ImportError } from './import-error.ts';
 import { MAX_ROW_COUNT, SAMPLE_ROW_COUNT } from './limits.ts';
 import type { Sheet } from './types.ts';
@@ -24,7 +24,7 @@ function countDatedRows(text: string, delimiter: string): number {
 
 export async function readDelimitedText(bytes: Uint8Array): Promise<Sheet> {
   // Papa Parse expects one kind of line end per file, and would merge the other lines.
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const text = legacyHookDecode(bytes).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw new ImportError('unsupported_format');
 
   // Papa Parse infers a delimiter from the first ten lines, which may all be title rows.
