@@ -30,7 +30,7 @@ export function findGeometryError(
   return undefined;
 }
 
-function computeCasingVolumeL(casingDiameterMm: number, heightM: number): number {
+export function computeCasingVolumeL(casingDiameterMm: number, heightM: number): number {
   const radiusM = casingDiameterMm / 2000;
   return Math.PI * radiusM ** 2 * heightM * 1000;
 }

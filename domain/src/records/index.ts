@@ -2,6 +2,7 @@ export { idSchema, type RecordContent, type RecordMetadata } from './field-schem
 export * from './limits.ts';
 export * from './measurement.ts';
 export * from './photo.ts';
+export * from './pumping-test.ts';
 export * from './service-event.ts';
 export * from './settings.ts';
 export * from './timeline.ts';

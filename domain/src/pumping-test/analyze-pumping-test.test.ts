@@ -1,0 +1,93 @@
+import { describe, expect, it } from 'vitest';
+import { analyzePumpingTest } from './index.ts';
+
+const DURATION_S = 7200;
+const MINUTES = [1, 2, 3, 5, 7, 10, 15, 20, 30, 40, 50, 60, 80, 100, 120];
+const CASING_AREA_M2 = Math.PI * 0.075 ** 2;
+
+/** The drawdown in an aquifer of 40 m²/day at 3 m³/h. */
+function computeDrawdownM(elapsedS) {
+  return ((3 * 24) / (4 * Math.PI * 40)) * Math.log(elapsedS / 0.001);
+}
+
+/** The recovery follows from the pumping curve by superposition. */
+function buildInput(getDrawdownM, overrides = {}) {
+  const readings = MINUTES.map((minutes) => minutes * 60).flatMap((timeS) => [
+    { elapsedS: timeS, drawdownM: getDrawdownM(timeS) },
+    {
+      elapsedS: DURATION_S + timeS,
+      drawdownM: getDrawdownM(DURATION_S + timeS) - getDrawdownM(timeS),
+    },
+  ]);
+  return {
+    flowM3h: 3,
+    pumpingDurationS: DURATION_S,
+    casingDiameterMm: 150,
+    readings,
+    ...overrides,
+  };
+}
+
+it.each(['cooperJacob', 'theisRecovery'])('finds the transmissivity with %s', (method) => {
+  expect(
+    analyzePumpingTest(buildInput(computeDrawdownM))[method].transmissivityM2PerDay,
+  ).toBeCloseTo(40);
+});
+
+it('leaves the readings that casing storage delays out of the fit', () => {
+  const input = buildInput((timeS) => computeDrawdownM(timeS) * (1 - Math.exp(-timeS / 50)));
+
+  expect(analyzePumpingTest(input).transmissivityM2PerDay).toBeCloseTo(40);
+});
+
+it.each([
+  ['too_few_readings', buildInput(computeDrawdownM, { readings: [] })],
+  ['casing_storage', buildInput(computeDrawdownM, { casingDiameterMm: 1000 })],
+  ['no_trend', buildInput(() => 2)],
+  ['not_straight', buildInput((timeS) => computeDrawdownM(Math.min(timeS, 2400)))],
+])('gives no transmissivity for the reason %s', (reason, input) => {
+  expect(analyzePumpingTest(input)).toMatchObject({ transmissivityM2PerDay: null, reason });
+});
+
+it('gives no transmissivity when the two methods disagree', () => {
+  const input = buildInput(computeDrawdownM);
+  for (const reading of input.readings) if (reading.elapsedS > DURATION_S) reading.drawdownM *= 3;
+
+  expect(analyzePumpingTest(input).reason).toBe('methods_disagree');
+});
+
+describe('a well that falls 2 m in an hour and recovers in the next', () => {
+  function analyzeAtFlow(flowM3h, lastDrawdownM = 0) {
+    const readings = [
+      { elapsedS: 3600, drawdownM: 2 },
+      { elapsedS: 7200, drawdownM: lastDrawdownM },
+    ];
+    return analyzePumpingTest({ flowM3h, pumpingDurationS: 3600, casingDiameterMm: 150, readings });
+  }
+
+  it('has the specific yield of its final drawdown', () => {
+    expect(analyzeAtFlow(3).specificYieldM3hPerM).toBe(1.5);
+  });
+
+  it('has an inflow of the flow minus the drained casing', () => {
+    expect(analyzeAtFlow(0.1).inflowM3h).toBeCloseTo(0.1 - 2 * CASING_AREA_M2, 6);
+  });
+
+  it('has the inflow of its refill rate when the casing supplied most of the flow', () => {
+    expect(analyzeAtFlow(0.04, 1.5).inflowM3h).toBeCloseTo(0.5 * CASING_AREA_M2, 6);
+  });
+
+  it('reaches 90 % recovery between two readings', () => {
+    expect(analyzeAtFlow(3).recoveryTimeS).toBeCloseTo(3240);
+  });
+
+  it('has no recovery time when the readings end early', () => {
+    expect(analyzeAtFlow(3, 0.5)).toMatchObject({ recoveryTimeS: null, recoveredRatio: 0.75 });
+  });
+});
+
+it('rejects a flow that is not a number', () => {
+  expect(() => analyzePumpingTest(buildInput(computeDrawdownM, { flowM3h: NaN }))).toThrow(
+    'flowM3h',
+  );
+});
