@@ -2,6 +2,7 @@ import type { Schema } from 'yup';
 import {
   measurementSchema,
   photoSchema,
+  pumpingTestSchema,
   serviceEventSchema,
   wellSchema,
   type RecordMetadata,
@@ -18,6 +19,7 @@ export const RECORD_SCHEMAS: Record<CollectionName, Schema<RecordMetadata>> = {
   wells: wellSchema,
   measurements: measurementSchema,
   serviceEvents: serviceEventSchema,
+  pumpingTests: pumpingTestSchema,
   photos: photoSchema,
   settings: settingRecordSchema,
 };

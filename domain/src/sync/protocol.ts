@@ -5,6 +5,7 @@ export const COLLECTION_NAMES = [
   'wells',
   'measurements',
   'serviceEvents',
+  'pumpingTests',
   'photos',
   'settings',
 ] as const;

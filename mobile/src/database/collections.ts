@@ -1,4 +1,11 @@
-import type { Measurement, Photo, RecordMetadata, ServiceEvent, Well } from '@well/domain/records';
+import type {
+  Measurement,
+  Photo,
+  PumpingTest,
+  RecordMetadata,
+  ServiceEvent,
+  Well,
+} from '@well/domain/records';
 import { COLLECTION_NAMES, type CollectionName, type SettingRecord } from '@well/domain/sync';
 import type { MigrationStrategies, RxCollection, RxDatabase } from 'rxdb';
 import { createDocumentStore, type DocumentStore } from './document-store.ts';
@@ -68,6 +75,7 @@ export async function openStores(rxDatabase: RxDatabase) {
     wells: await openRecordStore<Well>(rxDatabase, 'wells'),
     measurements: await openRecordStore<Measurement>(rxDatabase, 'measurements'),
     serviceEvents: await openRecordStore<ServiceEvent>(rxDatabase, 'serviceEvents'),
+    pumpingTests: await openRecordStore<PumpingTest>(rxDatabase, 'pumpingTests'),
     photos: await openRecordStore<Photo>(rxDatabase, 'photos'),
     settings: await openRecordStore<SettingRecord>(rxDatabase, 'settings'),
     deviceSettings: await openDeviceSettingsStore(rxDatabase),

@@ -5,7 +5,12 @@ import { createDeviceSettingsRepository, moveGuestDeviceSettings } from './devic
 import { moveGuestData } from './guest-data.ts';
 import { createPhotoImportQueue } from './photo-import-queue.ts';
 import { purgeExpiredRecords, purgeOrphanedPhotoFiles } from './purge.ts';
-import { MEASUREMENT_TYPE, PHOTO_TYPE, SERVICE_EVENT_TYPE } from './record-types.ts';
+import {
+  MEASUREMENT_TYPE,
+  PHOTO_TYPE,
+  PUMPING_TEST_TYPE,
+  SERVICE_EVENT_TYPE,
+} from './record-types.ts';
 import { openReplica, type Replica } from './replica.ts';
 import { createWellRecordRepository, createWellRepository } from './repositories.ts';
 import { openRxDatabase } from './rx-database.ts';
@@ -45,6 +50,7 @@ function createDatabase(
     wells: createWellRepository(context),
     measurements: createWellRecordRepository(stores.measurements, MEASUREMENT_TYPE, context),
     serviceEvents: createWellRecordRepository(stores.serviceEvents, SERVICE_EVENT_TYPE, context),
+    pumpingTests: createWellRecordRepository(stores.pumpingTests, PUMPING_TEST_TYPE, context),
     photos,
     photoImports: createPhotoImportQueue(photos, photoFiles, services),
     photoFiles,

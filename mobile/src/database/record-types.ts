@@ -1,10 +1,12 @@
 import {
   measurementSchema,
   photoSchema,
+  pumpingTestSchema,
   serviceEventSchema,
   wellSchema,
   type Measurement,
   type Photo,
+  type PumpingTest,
   type RecordMetadata,
   type ServiceEvent,
   type Well,
@@ -33,6 +35,11 @@ export const MEASUREMENT_TYPE: WellRecordType<Measurement> = {
 export const SERVICE_EVENT_TYPE: WellRecordType<ServiceEvent> = {
   validator: serviceEventSchema,
   getTimestamp: ({ occurredAt }) => occurredAt,
+};
+
+export const PUMPING_TEST_TYPE: WellRecordType<PumpingTest> = {
+  validator: pumpingTestSchema,
+  getTimestamp: ({ startedAt }) => startedAt,
 };
 
 export const PHOTO_TYPE: WellRecordType<Photo> = {

@@ -8,7 +8,7 @@ import type { RecordType } from './record-types.ts';
 import type { RecordDocument } from './schemas.ts';
 import type { SummaryCache } from './summary-cache.ts';
 import type { TaskQueue } from './task-queue.ts';
-import type { BatchListener, RecordWriter } from './types.ts';
+import type { BatchListener, RecordChanges, RecordWriter } from './types.ts';
 import { validateFields } from './validation.ts';
 import { writeInBatches } from './write-in-batches.ts';
 
@@ -90,10 +90,14 @@ export function createRecordWriter<StoredRecord extends RecordMetadata>(
     return documents.map(({ record }) => record);
   }
 
-  async function updateRecord(id: string, changes: object): Promise<StoredRecord> {
+  async function updateRecord(
+    id: string,
+    changes: RecordChanges<StoredRecord>,
+  ): Promise<StoredRecord> {
     const previous = await getDocument(id);
     if (previous.isDeleted) throw new Error(`The record with id ${id} is deleted`);
-    const document = buildDocument(changes, false, previous);
+    const content = typeof changes === 'function' ? changes(previous.record) : changes;
+    const document = buildDocument(content, false, previous);
     if (document.wellId !== previous.wellId) {
       throw new Error(`wellId must remain ${previous.wellId}, received ${document.wellId}`);
     }

@@ -1,6 +1,7 @@
 import type {
   Measurement,
   Photo,
+  PumpingTest,
   RecordContent,
   RecordMetadata,
   ServiceEvent,
@@ -16,6 +17,11 @@ import type { Replica } from './replica.ts';
 
 /** Receives the ids of each batch once it is on disk. */
 export type BatchListener = (ids: string[]) => void;
+
+/** A function receives the stored record in the write queue, so no other write interleaves. */
+export type RecordChanges<StoredRecord extends RecordMetadata> =
+  | Partial<RecordContent<StoredRecord>>
+  | ((record: StoredRecord) => Partial<RecordContent<StoredRecord>>);
 
 /** Each write validates the record, sets its metadata and resolves once it is on disk. */
 export type RecordWriter<StoredRecord extends RecordMetadata> = {
@@ -35,7 +41,7 @@ export type RecordWriter<StoredRecord extends RecordMetadata> = {
     onBatchWritten?: BatchListener,
   ) => Promise<void>;
   /** A key with the value undefined removes that field; an absent key keeps it. */
-  update: (id: string, changes: Partial<RecordContent<StoredRecord>>) => Promise<StoredRecord>;
+  update: (id: string, changes: RecordChanges<StoredRecord>) => Promise<StoredRecord>;
   markDeleted: (id: string) => Promise<void>;
   /** Writes as insertInBatches does. It ignores an id that is unknown or already deleted. */
   markManyDeleted: (ids: string[], onBatchWritten?: BatchListener) => Promise<void>;
@@ -59,6 +65,7 @@ export type Database = {
   wells: Repository<Well>;
   measurements: WellRecordRepository<Measurement>;
   serviceEvents: WellRecordRepository<ServiceEvent>;
+  pumpingTests: WellRecordRepository<PumpingTest>;
   /** A photo is inserted through photoImports, which also stores its file. */
   photos: Omit<WellRecordRepository<Photo>, 'insert' | 'insertMany'>;
   photoImports: PhotoImportQueue;

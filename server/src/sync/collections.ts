@@ -1,6 +1,7 @@
 import {
   measurementSchema,
   photoSchema,
+  pumpingTestSchema,
   serviceEventSchema,
   wellSchema,
 } from '@well/domain/records';
@@ -12,6 +13,7 @@ export const RECORD_SCHEMAS: Record<CollectionName, AnyObjectSchema> = {
   wells: wellSchema,
   measurements: measurementSchema,
   serviceEvents: serviceEventSchema,
+  pumpingTests: pumpingTestSchema,
   photos: photoSchema,
   settings: settingRecordSchema,
 };

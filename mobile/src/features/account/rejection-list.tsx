@@ -20,6 +20,10 @@ const RECORD_LINKS: Record<
     name: 'A service entry',
     getPath: ({ wellId = '', id }) => `/wells/${wellId}/service-events/${id}`,
   },
+  pumpingTests: {
+    name: 'A pumping test',
+    getPath: ({ wellId = '', id }) => `/wells/${wellId}/pumping-tests/${id}`,
+  },
   photos: { name: 'A photo', getPath: ({ wellId = '', id }) => `/wells/${wellId}/photos/${id}` },
   settings: { name: 'A setting', getPath: () => '/settings' },
 };

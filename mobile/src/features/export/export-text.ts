@@ -10,6 +10,7 @@ const RECORD_NOUNS: Record<CollectionName, string> = {
   wells: 'well',
   measurements: 'measurement',
   serviceEvents: 'service record',
+  pumpingTests: 'pumping test',
   photos: 'photo',
   settings: 'setting',
 };

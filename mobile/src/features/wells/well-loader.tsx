@@ -1,4 +1,4 @@
-import type { Measurement, ServiceEvent, Well } from '@well/domain/records';
+import type { Measurement, PumpingTest, ServiceEvent, Well } from '@well/domain/records';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { combineLatest, map, type Observable } from 'rxjs';
@@ -11,13 +11,19 @@ import { useQuery } from '../common/use-query.ts';
 import { RecordGuard } from '../navigation/record-guard.tsx';
 
 /** A well with its records, each list oldest first. */
-export type WellLog = { well: Well; measurements: Measurement[]; serviceEvents: ServiceEvent[] };
+export type WellLog = {
+  well: Well;
+  measurements: Measurement[];
+  serviceEvents: ServiceEvent[];
+  pumpingTests: PumpingTest[];
+};
 
 function observeWellLog(database: Database, wellId: string): Observable<WellLog | null> {
   return combineLatest({
     well: database.wells.observeById(wellId),
     measurements: database.measurements.observeByWell(wellId),
     serviceEvents: database.serviceEvents.observeByWell(wellId),
+    pumpingTests: database.pumpingTests.observeByWell(wellId),
   }).pipe(map(({ well, ...records }) => well && { well, ...records }));
 }
 

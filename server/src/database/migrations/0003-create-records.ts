@@ -1,7 +1,7 @@
 import type { Kysely } from 'kysely';
 
 /** Later migrations may call this function, so its result must never change. */
-async function createRecordTable(
+export async function createRecordTable(
   database: Kysely<unknown>,
   tableName: string,
   { belongsToWell }: { belongsToWell: boolean },
