@@ -7,6 +7,7 @@ import { openDatabase } from '../server/src/database/open-database.ts';
 import { recomputeMapCells } from '../server/src/map/recompute-map-cells.ts';
 import { runServer } from '../server/src/run-server.ts';
 import { verifyDevIdToken } from './server-fakes/dev-identities.ts';
+import { createFakePurchaseVerifier } from './server-fakes/fake-purchase-verifier.ts';
 import { createLoggingMailer } from './server-fakes/logging-mailer.ts';
 import { insertSampleRegion } from './server-fakes/sample-region.ts';
 
@@ -14,6 +15,7 @@ const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 const dataDirectory = process.env.DATA_DIRECTORY ?? join(import.meta.dirname, '.data');
 const logger = pino({ base: null, timestamp: false });
+const purchaseVerifier = createFakePurchaseVerifier();
 
 async function publishSampleRegion(): Promise<void> {
   await mkdir(dataDirectory, { recursive: true });
@@ -36,6 +38,7 @@ await runServer(
     logger,
     verifyIdToken: verifyDevIdToken,
     mailer: createLoggingMailer(logger),
+    purchaseVerifiers: { android: purchaseVerifier, ios: purchaseVerifier },
     middleware: [
       cors({ origin: (origin) => (PREVIEW_ORIGIN_PATTERN.test(origin) ? origin : null) }),
     ],

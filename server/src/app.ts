@@ -11,10 +11,11 @@ import { DEFAULT_RATE_LIMITS, limitRate, type RateLimits } from './http/rate-lim
 import { createBaseMapRoutes, type BaseMapOptions } from './map/base-map/routes.ts';
 import { createMapCellRoutes } from './map/routes.ts';
 import { createPhotoRoutes } from './photos/routes.ts';
+import { createPurchaseRoutes } from './purchases/routes.ts';
 import type { Services } from './services.ts';
 import { createSyncRoutes } from './sync/routes.ts';
 
-/** Applies to /auth and /account. The sync and photo routes set their own limits. */
+/** Applies to /auth, /account and /purchases. The sync and photo routes set their own limits. */
 const MAX_ACCOUNT_BODY_BYTES = 16 * 1024;
 
 export type AppOptions = BaseMapOptions & {
@@ -48,6 +49,7 @@ export function createApp(
   });
   app.use('/auth/*', limitRate(rateLimits.auth, trustedProxyCount), limitBody);
   app.use('/account/*', limitBody);
+  app.use('/purchases/claim', limitRate(rateLimits.purchaseClaim, trustedProxyCount), limitBody);
 
   app.route('/health', createHealthRoutes(services));
   app.route('/auth', createAuthRoutes(services));
@@ -58,6 +60,7 @@ export function createApp(
   );
   app.route('/sync', createSyncRoutes(services));
   app.route('/photos', createPhotoRoutes(services));
+  app.route('/purchases', createPurchaseRoutes(services));
   app.route('/map/cells', createMapCellRoutes(services));
   app.route('/map', createBaseMapRoutes(baseMapOptions, trustedProxyCount));
 

@@ -50,3 +50,51 @@ describe('parseEnvironment', () => {
     );
   });
 });
+
+describe('parseEnvironment with store variables', () => {
+  const STORE_VARIABLES = {
+    GOOGLE_PLAY_PACKAGE_NAME: 'com.example.wells',
+    GOOGLE_PLAY_KEY_PATH: '/keys/play.json',
+    APP_STORE_BUNDLE_ID: 'com.example.well-water',
+    APP_STORE_APP_ID: '1234',
+    APP_STORE_ISSUER_ID: '00000000-0000-4000-8000-000000000000',
+    APP_STORE_KEY_ID: 'ABCDE12345',
+    APP_STORE_KEY_PATH: '/keys/app-store.p8',
+    APP_STORE_ROOT_CERTIFICATE_PATH: '/keys/root.cer',
+  };
+
+  it('reads both stores', () => {
+    expect(parseEnvironment({ ...ENVIRONMENT, ...STORE_VARIABLES })).toMatchObject({
+      googlePlay: { packageName: 'com.example.wells', keyPath: '/keys/play.json' },
+      appStore: {
+        bundleId: 'com.example.well-water',
+        appAppleId: 1234,
+        issuerId: STORE_VARIABLES.APP_STORE_ISSUER_ID,
+        keyId: 'ABCDE12345',
+        keyPath: '/keys/app-store.p8',
+        rootCertificatePath: '/keys/root.cer',
+      },
+    });
+  });
+
+  it('treats a store with empty variables as unconfigured', () => {
+    const environment = { ...ENVIRONMENT, GOOGLE_PLAY_PACKAGE_NAME: '', GOOGLE_PLAY_KEY_PATH: ' ' };
+
+    expect(parseEnvironment(environment).googlePlay).toBeUndefined();
+  });
+
+  it.each(Object.keys(STORE_VARIABLES))('reports an incomplete store without %s', (name) => {
+    const environment = { ...ENVIRONMENT, ...STORE_VARIABLES, [name]: '' };
+
+    expect(() => parseEnvironment(environment)).toThrow(`${name} is missing`);
+  });
+
+  it.each(Object.keys(STORE_VARIABLES).filter((name) => !name.endsWith('_PATH')))(
+    'rejects a malformed %s',
+    (name) => {
+      const environment = { ...ENVIRONMENT, ...STORE_VARIABLES, [name]: 'not valid' };
+
+      expect(() => parseEnvironment(environment)).toThrow(`${name} must be`);
+    },
+  );
+});

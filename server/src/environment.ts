@@ -1,4 +1,5 @@
-import { number, object, string } from 'yup';
+import { number, object, string, type AnyObjectSchema } from 'yup';
+import type { StoreConfig } from './purchases/load-verifiers.ts';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -18,6 +19,25 @@ function isSmtpUrl(text: string): boolean {
 function defineOptionalText() {
   return string().transform((text: string) => text.trim() || undefined);
 }
+
+function defineIdentifier(description: string, pattern: RegExp) {
+  const message = `\${path} must be ${description}`;
+  return defineText(description).matches(pattern, { message, excludeEmptyString: true });
+}
+
+const googlePlaySchema = object({
+  GOOGLE_PLAY_PACKAGE_NAME: defineIdentifier("the app's package name", /^\w+(\.\w+)+$/),
+  GOOGLE_PLAY_KEY_PATH: defineText("the path of a service account's JSON key"),
+});
+
+const appStoreSchema = object({
+  APP_STORE_BUNDLE_ID: defineIdentifier("the app's bundle id", /^[\w-]+(\.[\w-]+)+$/),
+  APP_STORE_APP_ID: defineIdentifier("the app's numeric Apple ID", /^\d+$/),
+  APP_STORE_ISSUER_ID: defineIdentifier("the key's issuer UUID", /^[\da-f-]{36}$/i),
+  APP_STORE_KEY_ID: defineIdentifier("the key's alphanumeric id", /^[A-Z\d]+$/),
+  APP_STORE_KEY_PATH: defineText('the path of an In-App Purchase key'),
+  APP_STORE_ROOT_CERTIFICATE_PATH: defineText("the path of Apple's root certificate"),
+});
 
 const storageSchema = object({
   DATA_DIRECTORY: defineText('the directory for the SQLite file and the photos'),
@@ -60,11 +80,39 @@ export type ServerConfig = StorageConfig & {
   glyphsUrl?: string;
 };
 
-type ProductionConfig = ServerConfig & {
-  googleClientIds: string[];
-  smtpUrl: string;
-  mailFrom: string;
-};
+type ProductionConfig = ServerConfig &
+  StoreConfig & {
+    googleClientIds: string[];
+    smtpUrl: string;
+    mailFrom: string;
+  };
+
+/** A store is optional, but setting one of its variables requires all of them. */
+function isStoreConfigured(schema: AnyObjectSchema, environment: NodeJS.ProcessEnv): boolean {
+  return Object.keys(schema.fields).some((name) => environment[name]?.trim());
+}
+
+function parseGooglePlayEnvironment(environment: NodeJS.ProcessEnv): StoreConfig['googlePlay'] {
+  if (!isStoreConfigured(googlePlaySchema, environment)) return undefined;
+  const variables = googlePlaySchema.validateSync({ ...environment });
+  return {
+    packageName: variables.GOOGLE_PLAY_PACKAGE_NAME,
+    keyPath: variables.GOOGLE_PLAY_KEY_PATH,
+  };
+}
+
+function parseAppStoreEnvironment(environment: NodeJS.ProcessEnv): StoreConfig['appStore'] {
+  if (!isStoreConfigured(appStoreSchema, environment)) return undefined;
+  const variables = appStoreSchema.validateSync({ ...environment });
+  return {
+    bundleId: variables.APP_STORE_BUNDLE_ID,
+    appAppleId: Number(variables.APP_STORE_APP_ID),
+    issuerId: variables.APP_STORE_ISSUER_ID,
+    keyId: variables.APP_STORE_KEY_ID,
+    keyPath: variables.APP_STORE_KEY_PATH,
+    rootCertificatePath: variables.APP_STORE_ROOT_CERTIFICATE_PATH,
+  };
+}
 
 /** Reads only the variables that a backup or a restore needs. */
 export function parseStorageEnvironment(environment: NodeJS.ProcessEnv): StorageConfig {
@@ -74,7 +122,10 @@ export function parseStorageEnvironment(environment: NodeJS.ProcessEnv): Storage
 
 /** Throws a ValidationError whose errors name every missing or invalid variable. */
 export function parseEnvironment(environment: NodeJS.ProcessEnv): ProductionConfig {
-  const variables = environmentSchema.validateSync({ ...environment }, { abortEarly: false });
+  let schema = environmentSchema;
+  if (isStoreConfigured(googlePlaySchema, environment)) schema = schema.concat(googlePlaySchema);
+  if (isStoreConfigured(appStoreSchema, environment)) schema = schema.concat(appStoreSchema);
+  const variables = schema.validateSync({ ...environment }, { abortEarly: false });
   return {
     ...parseStorageEnvironment(environment),
     port: variables.PORT,
@@ -86,5 +137,7 @@ export function parseEnvironment(environment: NodeJS.ProcessEnv): ProductionConf
     googleClientIds: variables.GOOGLE_CLIENT_IDS.split(',').map((clientId) => clientId.trim()),
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
+    googlePlay: parseGooglePlayEnvironment(environment),
+    appStore: parseAppStoreEnvironment(environment),
   };
 }

@@ -5,6 +5,7 @@ import { createBackupIfDue, deleteExpiredBackups } from './backups/backup-schedu
 import type { StorageConfig } from './environment.ts';
 import { sendQueuedMail } from './mail/outbox.ts';
 import { recomputeMapCellsIfDue } from './map/recompute-map-cells.ts';
+import { recheckPurchases } from './purchases/recheck-purchases.ts';
 import type { Job } from './scheduler.ts';
 import type { Services } from './services.ts';
 import { purgeDeletedRecords } from './sync/purge.ts';
@@ -13,7 +14,7 @@ const EVERY_5_SECONDS = '*/5 * * * * *';
 const EVERY_10_MINUTES = '*/10 * * * *';
 const HOURLY = '@hourly';
 
-/** signal aborts the map job, which can outlast the shutdown timeout. */
+/** signal aborts the map and purchase jobs, which can outlast the shutdown timeout. */
 export function createJobs(
   services: Services,
   storage: StorageConfig,
@@ -29,6 +30,7 @@ export function createJobs(
     },
     { name: 'purge-records', pattern: HOURLY, run: () => purgeDeletedRecords(services) },
     { name: 'publish-map', pattern: HOURLY, run: () => recomputeMapCellsIfDue(services, signal) },
+    { name: 'recheck-purchases', pattern: HOURLY, run: () => recheckPurchases(services, signal) },
     { name: 'expire-tokens', pattern: HOURLY, run: () => deleteExpiredRefreshTokens(services) },
     { name: 'expire-codes', pattern: HOURLY, run: () => deleteExpiredCodes(services) },
     {

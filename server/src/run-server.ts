@@ -13,7 +13,10 @@ import { openPmtilesBaseMap } from './map/base-map/pmtiles-base-map.ts';
 import { scheduleJob } from './scheduler.ts';
 import type { Services } from './services.ts';
 
-type ServerDependencies = Pick<Services, 'logger' | 'verifyIdToken' | 'mailer'> &
+type ServerDependencies = Pick<
+  Services,
+  'logger' | 'verifyIdToken' | 'mailer' | 'purchaseVerifiers'
+> &
   Pick<AppOptions, 'middleware' | 'rateLimits'>;
 
 /** Less than the 10 s after which Docker sends SIGKILL. */
@@ -47,7 +50,7 @@ export async function runServer(
   dependencies: ServerDependencies,
 ): Promise<void> {
   const { backupDirectory, sessionSecret, trustedProxyCount, publicUrl, pmtilesPath } = config;
-  const { logger, verifyIdToken, mailer, ...appOptions } = dependencies;
+  const { logger, verifyIdToken, mailer, purchaseVerifiers, ...appOptions } = dependencies;
   const { databasePath, photoDirectory } = getDataPaths(config.dataDirectory);
   await assertDatabaseNotLost(databasePath, backupDirectory);
   await mkdir(photoDirectory, { recursive: true, mode: 0o700 });
@@ -62,6 +65,7 @@ export async function runServer(
     sessionSecret,
     verifyIdToken,
     mailer,
+    purchaseVerifiers,
   };
 
   await using baseMap = pmtilesPath

@@ -13,6 +13,9 @@ const COMMANDS = {
   setCurrentTime: (time: string) => server.setCurrentTime(time),
   insertSampleRegion: () => insertSampleRegion(server.services),
   recomputeMapCells: () => server.recomputeMapCells(),
+  refundToken: (purchaseToken: string) => server.refundToken(purchaseToken),
+  setStoreOutage: (isEnabled: boolean) => server.setStoreOutage(isEnabled),
+  recheckPurchases: () => server.recheckPurchases(),
   async sendRequest(url: string, init: RequestInit) {
     const response = await server.app.request(url, init);
     return { status: response.status, body: await response.arrayBuffer() };

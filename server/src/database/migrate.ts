@@ -4,6 +4,7 @@ import { createMetadata } from './migrations/0001-create-metadata.ts';
 import { createAccounts } from './migrations/0002-create-accounts.ts';
 import { createRecords } from './migrations/0003-create-records.ts';
 import { createMap } from './migrations/0004-create-map.ts';
+import { createPurchases } from './migrations/0005-create-purchases.ts';
 import type { DatabaseSchema } from './schema.ts';
 
 /** Applied in key order. A released migration is never edited or renamed. */
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0002-create-accounts': { up: createAccounts },
   '0003-create-records': { up: createRecords },
   '0004-create-map': { up: createMap },
+  '0005-create-purchases': { up: createPurchases },
 };
 
 export async function migrateDatabase(database: Kysely<DatabaseSchema>): Promise<void> {

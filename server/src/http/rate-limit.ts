@@ -3,10 +3,15 @@ import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
 import { getClientAddress } from './client-address.ts';
 
 /** Requests per minute and client address. */
-export type RateLimits = { all: number; auth: number; deletionPage: number };
+export type RateLimits = { all: number; auth: number; deletionPage: number; purchaseClaim: number };
 
 /** A first sync of 50,000 records and 300 photos takes about 500 requests. */
-export const DEFAULT_RATE_LIMITS: RateLimits = { all: 3000, auth: 120, deletionPage: 10 };
+export const DEFAULT_RATE_LIMITS: RateLimits = {
+  all: 3000,
+  auth: 120,
+  deletionPage: 10,
+  purchaseClaim: 20,
+};
 
 type Responder = (context: Context) => Response | Promise<Response>;
 
