@@ -5,6 +5,7 @@ import { createAccounts } from './migrations/0002-create-accounts.ts';
 import { createRecords } from './migrations/0003-create-records.ts';
 import { createMap } from './migrations/0004-create-map.ts';
 import { createPurchases } from './migrations/0005-create-purchases.ts';
+import { createPumpingTests } from './migrations/0006-create-pumping-tests.ts';
 import type { DatabaseSchema } from './schema.ts';
 
 /** Applied in key order. A released migration is never edited or renamed. */
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0003-create-records': { up: createRecords },
   '0004-create-map': { up: createMap },
   '0005-create-purchases': { up: createPurchases },
+  '0006-create-pumping-tests': { up: createPumpingTests },
 };
 
 export async function migrateDatabase(database: Kysely<DatabaseSchema>): Promise<void> {
