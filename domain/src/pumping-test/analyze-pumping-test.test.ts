@@ -59,6 +59,7 @@ it('gives no transmissivity when the two methods disagree', () => {
 describe('a well that falls 2 m in an hour and recovers in the next', () => {
   function analyzeAtFlow(flowM3h, lastDrawdownM = 0) {
     const readings = [
+      { elapsedS: 1800, drawdownM: 1 },
       { elapsedS: 3600, drawdownM: 2 },
       { elapsedS: 7200, drawdownM: lastDrawdownM },
     ];
@@ -74,15 +75,58 @@ describe('a well that falls 2 m in an hour and recovers in the next', () => {
   });
 
   it('has the inflow of its refill rate when the casing supplied most of the flow', () => {
-    expect(analyzeAtFlow(0.04, 1.5).inflowM3h).toBeCloseTo(0.5 * CASING_AREA_M2, 6);
+    expect(analyzeAtFlow(0.04, 1.7).inflowM3h).toBeCloseTo(0.3 * CASING_AREA_M2, 6);
   });
 
-  it('reaches 90 % recovery between two readings', () => {
-    expect(analyzeAtFlow(3).recoveryTimeS).toBeCloseTo(3240);
+  it('has only an upper bound for a recovery that ends in a gap', () => {
+    expect(analyzeAtFlow(3)).toMatchObject({ recoveryTimeS: 3600, isRecoveryTimeUpperBound: true });
   });
 
   it('has no recovery time when the readings end early', () => {
     expect(analyzeAtFlow(3, 0.5)).toMatchObject({ recoveryTimeS: null, recoveredRatio: 0.75 });
+  });
+});
+
+describe('a test with an hour of pumping', () => {
+  function analyzeDrawdowns(drawdownsByMinute: Record<number, number>) {
+    const readings = Object.entries(drawdownsByMinute).map(([minutes, drawdownM]) => ({
+      elapsedS: Number(minutes) * 60,
+      drawdownM,
+    }));
+    return analyzePumpingTest({
+      flowM3h: 3,
+      pumpingDurationS: 3600,
+      casingDiameterMm: 150,
+      readings,
+    });
+  }
+
+  it('reaches 90 % recovery between two readings', () => {
+    expect(analyzeDrawdowns({ 60: 2, 80: 0.3, 90: 0.1 }).recoveryTimeS).toBeCloseTo(1500);
+  });
+
+  it('does not recover at an outlier', () => {
+    expect(analyzeDrawdowns({ 60: 2, 62: 0, 80: 0.3, 90: 0.1 }).recoveryTimeS).toBeCloseTo(1500);
+  });
+
+  it('has no recovery time when the drawdown at the stop is unknown', () => {
+    expect(analyzeDrawdowns({ 10: 2, 80: 0.3, 90: 0.1 }).recoveryTimeS).toBeNull();
+  });
+
+  it.each([
+    ['the readings end after a minute', { 0.5: 0.5, 1: 0.6 }],
+    ['the level does not fall', { 30: 0.01, 60: -0.01 }],
+    ['a gap hides the rate of fall', { 1: 1, 60: 30 }],
+  ])('has no inflow when %s', (_, drawdownsByMinute) => {
+    expect(analyzeDrawdowns(drawdownsByMinute).inflowM3h).toBeNull();
+  });
+
+  it('has the inflow of its refill rate when the pump held the level at its intake', () => {
+    expect(analyzeDrawdowns({ 10: 10, 40: 10, 60: 10, 66: 9 })).toMatchObject({
+      inflowM3h: expect.closeTo(10 * CASING_AREA_M2),
+      specificYieldM3hPerM: null,
+      reason: 'flow_mismatch',
+    });
   });
 });
 

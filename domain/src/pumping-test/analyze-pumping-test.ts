@@ -2,8 +2,8 @@ import { max } from 'd3-array';
 import { computeCasingVolumeL } from '../geometry/index.ts';
 import { divideByDrawdown } from '../yield/index.ts';
 import { estimateStraightLineStartS, fitCooperJacob, fitTheisRecovery } from './fit-methods.ts';
-import { computeInflowM3h } from './inflow.ts';
-import { COMPLETE_RECOVERY_RATIO, findRecoveryTimeS } from './recovery.ts';
+import { analyzeInflow } from './inflow.ts';
+import { analyzeRecovery } from './recovery.ts';
 import type { AnalysisInput, Fit, PumpingTestAnalysis } from './types.ts';
 
 /** Casing storage matters until the pump has delivered this multiple of the drained volume. */
@@ -43,6 +43,11 @@ function selectTransmissivity(
     : { transmissivityM2PerDay };
 }
 
+function omitFlowDependentValues(analysis: PumpingTestAnalysis): PumpingTestAnalysis {
+  const fit: Fit = { transmissivityM2PerDay: null, reason: 'flow_mismatch' };
+  return { ...analysis, ...fit, cooperJacob: fit, theisRecovery: fit, specificYieldM3hPerM: null };
+}
+
 export function analyzePumpingTest(input: AnalysisInput): PumpingTestAnalysis {
   validateInput(input);
   const { flowM3h, pumpingDurationS, casingDiameterMm } = input;
@@ -63,20 +68,22 @@ export function analyzePumpingTest(input: AnalysisInput): PumpingTestAnalysis {
 
   const finalReading = pumpingReadings.at(-1) ?? null;
   const specificYieldM3hPerM = divideByDrawdown(flowM3h, finalReading?.drawdownM ?? 0) ?? null;
-  const stop =
-    finalReading && specificYieldM3hPerM !== null
-      ? { ...finalReading, elapsedS: pumpingDurationS }
-      : null;
-  const lastReading = recoveryReadings.at(-1);
-  return {
+  const measurableReading = specificYieldM3hPerM === null ? null : finalReading;
+  const inflow = analyzeInflow(measurableReading, {
+    flowM3h,
+    casingAreaM2,
+    pumpingDurationS,
+    readings,
+  });
+  const analysis = {
     ...selectTransmissivity(cooperJacob, theisRecovery),
+    ...inflow,
+    ...analyzeRecovery(measurableReading, recoveryReadings, pumpingDurationS),
     cooperJacob,
     theisRecovery,
     finalReading,
     casingStorageDurationS,
     specificYieldM3hPerM,
-    inflowM3h: computeInflowM3h({ flowM3h, casingAreaM2, pumpingReadings, recoveryReadings, stop }),
-    recoveryTimeS: stop && findRecoveryTimeS(stop, recoveryReadings, COMPLETE_RECOVERY_RATIO),
-    recoveredRatio: stop && lastReading ? 1 - lastReading.drawdownM / stop.drawdownM : null,
   };
+  return inflow.hasFlowMismatch ? omitFlowDependentValues(analysis) : analysis;
 }

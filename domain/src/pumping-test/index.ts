@@ -1,3 +1,10 @@
 export { analyzePumpingTest } from './analyze-pumping-test.ts';
+export { correctReading } from './correct-reading.ts';
 export { COMPLETE_RECOVERY_RATIO } from './recovery.ts';
 export type * from './types.ts';
+export { DRAWDOWN_PLOT_HEIGHT } from './plot/axes.ts';
+export * from './plot/drawdown-plot.ts';
+export * from './stored-test.ts';
+export { describeAnswer, type TestAnswer } from './text/answer.ts';
+export * from './text/figures.ts';
+export * from './text/readings.ts';

@@ -11,7 +11,12 @@ export type AnalysisInput = {
 };
 
 export type FitFailureReason =
-  'too_few_readings' | 'casing_storage' | 'too_short' | 'no_trend' | 'not_straight';
+  | 'too_few_readings'
+  | 'casing_storage'
+  | 'too_short'
+  | 'no_trend'
+  | 'not_straight'
+  | 'flow_mismatch';
 
 /** start and end are the fitted line's values at the first and last reading that it uses. */
 export type SuccessfulFit = {
@@ -38,8 +43,12 @@ export type PumpingTestAnalysis = {
   specificYieldM3hPerM: number | null;
   /** What the aquifer delivered at the final drawdown, without the water stored in the casing. */
   inflowM3h: number | null;
+  /** The early recovery is too slow for flowM3h. inflowM3h is then the refill rate. */
+  hasFlowMismatch: boolean;
   /** From the stop of the pump until 90 % of the final drawdown has returned. */
   recoveryTimeS: number | null;
+  /** The level recovered between two distant readings, and recoveryTimeS is the later one. */
+  isRecoveryTimeUpperBound: boolean;
   /** The share of the final drawdown that had returned at the last reading. */
   recoveredRatio: number | null;
 };

@@ -1,0 +1,70 @@
+import {
+  describeAnswer,
+  listTestConditions,
+  listTestFigures,
+  TEST_ASSUMPTIONS,
+} from '@well/domain/pumping-test';
+import type { PumpingTest } from '@well/domain/records';
+import Trash from 'lucide-react-native/icons/trash';
+import { useDatabase } from '../../database/database-context.ts';
+import { Button } from '../../ui/button.tsx';
+import { StackHeader } from '../../ui/header.tsx';
+import { Screen, ScrollBody } from '../../ui/screen.tsx';
+import { Section } from '../../ui/section.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useCloseScreen } from '../../ui/use-close-screen.ts';
+import { useDeleteAction } from '../common/use-delete-action.ts';
+import { WriteErrorNotice } from '../common/write-error-notice.tsx';
+import { useFormatter } from '../preferences/preferences-provider.tsx';
+import type { WellLog } from '../wells/well-loader.tsx';
+import { AnswerCard } from './answer-card.tsx';
+import { DrawdownPlot } from './drawdown-plot.tsx';
+import { FigureList } from './figure-list.tsx';
+import { ReadingList } from './reading-list.tsx';
+
+export function PumpingTestResultScreen({ log, test }: { log: WellLog; test: PumpingTest }) {
+  const formatter = useFormatter();
+  const closeScreen = useCloseScreen();
+  const deleteAction = useDeleteAction(
+    useDatabase().pumpingTests,
+    'Pumping test deleted',
+    closeScreen,
+  );
+  const subtitle = `${formatter.formatDate(test.startedAt)} · ${log.well.name}`;
+
+  return (
+    <Screen
+      header={<StackHeader title="Pumping test" subtitle={subtitle} />}
+      footer={<Button label="Done" onPress={closeScreen} />}
+    >
+      <ScrollBody>
+        <AnswerCard answer={describeAnswer(test, log.well, formatter)} />
+        {test.readings.length > 0 && (
+          <>
+            <DrawdownPlot test={test} />
+            <Section title="For the engineer">
+              <FigureList figures={listTestFigures(test, formatter)} />
+            </Section>
+          </>
+        )}
+        <Section title="Conditions and assumptions">
+          <FigureList figures={listTestConditions(test, formatter)} />
+          {TEST_ASSUMPTIONS.map((text) => (
+            <Text key={text} variant="caption" color="textMuted">
+              {text}
+            </Text>
+          ))}
+        </Section>
+        <ReadingList test={test} />
+        {deleteAction.hasFailed && <WriteErrorNotice title="Could not delete" />}
+        <Button
+          variant="destructive"
+          icon={Trash}
+          label="Delete test"
+          isBusy={deleteAction.isPending}
+          onPress={() => deleteAction.startAction(test.id)}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
