@@ -27,6 +27,7 @@ const DEVICE_PACKAGES = [
   '!expo-router',
   '!expo-splash-screen',
   '!expo-status-bar',
+  'react-native-google-mobile-ads',
 ];
 
 export default defineConfig(

@@ -2,6 +2,12 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'com.wellwaterdiagnostics.app';
 
+// The ads SDK crashes at launch without an app id. These are Google's published test ids.
+const ADMOB_TEST_APP_IDS = {
+  android: 'ca-app-pub-3940256099942544~3347511713',
+  ios: 'ca-app-pub-3940256099942544~1458002511',
+};
+
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
 function getGoogleSignInPlugins(): Plugins {
@@ -38,6 +44,16 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-system-ui',
     '@rnmapbox/maps',
+    'expo-iap',
+    [
+      'react-native-google-mobile-ads',
+      {
+        androidAppId: process.env.ADMOB_ANDROID_APP_ID || ADMOB_TEST_APP_IDS.android,
+        iosAppId: process.env.ADMOB_IOS_APP_ID || ADMOB_TEST_APP_IDS.ios,
+        // Otherwise the SDK sends events at launch, before consent and for an ad-free user.
+        delayAppMeasurementInit: true,
+      },
+    ],
     ...getGoogleSignInPlugins(),
     // The plugin's backup rules would leave a guest's log out of a transfer to a new phone.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

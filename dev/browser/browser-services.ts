@@ -4,11 +4,15 @@ import { ImageView } from '../../mobile/src/platform/image-view.tsx';
 import { createServerConnection } from '../../mobile/src/platform/server-connection.ts';
 import type { DeviceLocale, Services } from '../../mobile/src/platform/services.ts';
 import type { DevControls } from '../fakes/dev-controls.ts';
+import { createFakeAds } from '../fakes/fake-ads.tsx';
 import { createFakeAudio } from '../fakes/fake-audio.ts';
 import { createFakeLocation } from '../fakes/fake-location.ts';
 import { createFakeNetwork } from '../fakes/fake-network.ts';
+import { createFakePurchases } from '../fakes/fake-purchases.ts';
 import { createFakeIdTokenRequester, injectOfflineFailures } from '../fakes/fake-sign-in.ts';
+import { persistStoreAccount } from '../fakes/persist-store-account.ts';
 import { injectWriteFailures } from '../fakes/write-failures.ts';
+import { cookieStorage } from './cookie-storage.ts';
 import { DateTimeDialog } from './date-time-dialog.tsx';
 import { createImageDataUri } from './encode-image.ts';
 import { HtmlView } from './html-view.tsx';
@@ -27,6 +31,7 @@ function getBrowserLocale(): DeviceLocale {
 }
 
 export function createBrowserServices(controls: DevControls): Services {
+  persistStoreAccount(controls, cookieStorage);
   return {
     storage: injectWriteFailures(getRxStorageDexie(), controls),
     hashFunction: defaultHashSha256,
@@ -48,6 +53,8 @@ export function createBrowserServices(controls: DevControls): Services {
       },
     },
     requestGoogleIdToken: createFakeIdTokenRequester(controls),
+    purchases: createFakePurchases(controls, () => crypto.randomUUID()),
+    ads: createFakeAds(controls),
     photoPicker: createBrowserPhotoPicker(controls),
     photoFiles: createBrowserPhotoFileStore(),
     createImageDataUri,

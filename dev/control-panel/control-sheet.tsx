@@ -13,6 +13,7 @@ import type { DevControls } from '../fakes/dev-controls.ts';
 import { DEV_USERS } from '../fakes/dev-users.ts';
 import { loadSampleWells } from '../sample-data/load-sample-wells.ts';
 import { SensorControls } from './sensor-controls.tsx';
+import { StoreControls } from './store-controls.tsx';
 
 const SIGN_IN_OPTIONS = [
   ...DEV_USERS.map(({ subject, displayName }) => ({ value: subject, label: displayName })),
@@ -89,6 +90,7 @@ export function ControlSheet({ controls, hasDeviceSensors, onDismiss }: ControlS
           />
         )}
       </Column>
+      <StoreControls state={state} onChange={controls.setState} />
     </Sheet>
   );
 }

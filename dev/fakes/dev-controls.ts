@@ -5,6 +5,12 @@ import { DEV_USERS } from './dev-users.ts';
 /** What the user chooses in the system's permission dialog. */
 export type PermissionAnswer = Exclude<PermissionState, 'undetermined'>;
 
+export type StorePurchase = {
+  purchaseToken: string;
+  status: 'pending' | 'purchased' | 'refunded';
+  isFinished: boolean;
+};
+
 export type DevState = {
   scenarioName: ScenarioName;
   microphonePermission: PermissionState;
@@ -19,6 +25,13 @@ export type DevState = {
   cameraAnswer: PermissionAnswer;
   /** The user that Google sign-in returns; null cancels the sign-in. */
   signInSubject: string | null;
+  /** What the store account holds. */
+  storePurchase: StorePurchase | null;
+  purchaseOutcome: 'purchased' | 'pending' | 'cancelled' | 'failed';
+  isStoreUnavailable: boolean;
+  /** The result of the consent form and of the privacy options. */
+  canRequestAds: boolean;
+  isAdFilled: boolean;
   isOffline: boolean;
   isWriteFailing: boolean;
   /** Only the phone entry has a device microphone and GPS to select. */
@@ -47,6 +60,11 @@ const DEFAULT_STATE: DevState = {
   cameraPermission: 'undetermined',
   cameraAnswer: 'granted',
   signInSubject: DEV_USERS[0].subject,
+  storePurchase: null,
+  purchaseOutcome: 'purchased',
+  isStoreUnavailable: false,
+  canRequestAds: true,
+  isAdFilled: true,
   isOffline: false,
   isWriteFailing: false,
   sensorSource: 'simulated',

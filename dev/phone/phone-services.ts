@@ -1,12 +1,16 @@
 import Constants from 'expo-constants';
+import { getItem, setItem } from 'expo-secure-store';
 import { createDeviceServices } from '../../mobile/src/platform/device-services.ts';
 import { createServerConnection } from '../../mobile/src/platform/server-connection.ts';
 import type { NetworkService, Permission, Services } from '../../mobile/src/platform/services.ts';
 import type { DevControls } from '../fakes/dev-controls.ts';
+import { createFakeAds } from '../fakes/fake-ads.tsx';
 import { createFakeAudio } from '../fakes/fake-audio.ts';
 import { createFakeLocation } from '../fakes/fake-location.ts';
 import { createFakeNetwork } from '../fakes/fake-network.ts';
+import { createFakePurchases } from '../fakes/fake-purchases.ts';
 import { createFakeIdTokenRequester, injectOfflineFailures } from '../fakes/fake-sign-in.ts';
+import { persistStoreAccount } from '../fakes/persist-store-account.ts';
 import { injectWriteFailures } from '../fakes/write-failures.ts';
 
 function delegatePermission(getPermission: () => Permission): Permission {
@@ -35,6 +39,7 @@ function getDevServerUrl(): string {
 
 /** Returns the device's services. controls can replace the sensors and inject failures. */
 export function createPhoneServices(controls: DevControls): Services {
+  persistStoreAccount(controls, { getItem, setItem });
   const deviceServices = createDeviceServices();
   const fakeSensors = { audio: createFakeAudio(controls), location: createFakeLocation(controls) };
   const getSensors = () =>
@@ -46,6 +51,8 @@ export function createPhoneServices(controls: DevControls): Services {
     network: combineNetworks([deviceServices.network, createFakeNetwork(controls)]),
     server: injectOfflineFailures(createServerConnection(getDevServerUrl()), controls),
     requestGoogleIdToken: createFakeIdTokenRequester(controls),
+    purchases: createFakePurchases(controls, deviceServices.generateId),
+    ads: createFakeAds(controls),
     audio: {
       permission: delegatePermission(() => getSensors().audio.permission),
       openSession: () => getSensors().audio.openSession(),

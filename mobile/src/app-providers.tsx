@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { AccountProvider } from './features/account/account-provider.tsx';
+import { AdConsentProvider } from './features/ads/ad-consent-provider.tsx';
 import { AppFrame } from './features/startup/app-frame.tsx';
 import { PreferencesProvider } from './features/preferences/preferences-provider.tsx';
+import { EntitlementProvider } from './features/purchases/entitlement-provider.tsx';
 import { ServicesContext } from './platform/services-context.ts';
 import type { Services } from './platform/services.ts';
 
@@ -10,7 +12,11 @@ export function AppProviders({ services, children }: { services: Services; child
     <ServicesContext value={services}>
       <AppFrame>
         <AccountProvider>
-          <PreferencesProvider>{children}</PreferencesProvider>
+          <EntitlementProvider>
+            <AdConsentProvider>
+              <PreferencesProvider>{children}</PreferencesProvider>
+            </AdConsentProvider>
+          </EntitlementProvider>
         </AccountProvider>
       </AppFrame>
     </ServicesContext>

@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { createDevControls, type DevState } from '../../dev/fakes/dev-controls.ts';
+import { createFakeAds } from '../../dev/fakes/fake-ads.tsx';
 import { createFakeAudio, type FakeAudioOptions } from '../../dev/fakes/fake-audio.ts';
 import { createFakeLocation } from '../../dev/fakes/fake-location.ts';
 import { createFakeNetwork } from '../../dev/fakes/fake-network.ts';
 import { createFakePermission } from '../../dev/fakes/fake-permission.ts';
+import { createFakePurchases } from '../../dev/fakes/fake-purchases.ts';
 import { createFakeIdTokenRequester, injectOfflineFailures } from '../../dev/fakes/fake-sign-in.ts';
 import { injectWriteFailures } from '../../dev/fakes/write-failures.ts';
 import type { DatabaseServices } from '../../mobile/src/database/open-database.ts';
@@ -39,6 +42,7 @@ type SideEffects = {
   sharedFiles: SharedFile[];
   savedFiles: SharedFile[];
   haptics: string[];
+  adSdkCalls: string[];
   settingsOpenCount: number;
   activeWakeLockCount: number;
 };
@@ -53,6 +57,7 @@ export function createTestServices(
     sharedFiles: [],
     savedFiles: [],
     haptics: [],
+    adSdkCalls: [],
     settingsOpenCount: 0,
     activeWakeLockCount: 0,
   };
@@ -67,6 +72,8 @@ export function createTestServices(
     server: options.server && injectOfflineFailures(options.server, controls),
     secureStore: createMemorySecureStore(),
     requestGoogleIdToken: createFakeIdTokenRequester(controls),
+    purchases: createFakePurchases(controls, randomUUID),
+    ads: createFakeAds(controls, (name) => sideEffects.adSdkCalls.push(name)),
     photoPicker: {
       cameraPermission: createFakePermission(controls, 'camera'),
       pickImages: async (source) => [{ uri: `file:///cache/${source}.jpg` }],

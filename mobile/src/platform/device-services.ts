@@ -1,5 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import { createSqliteStorage } from '../database/sqlite/storage.ts';
+import { adService } from './ads/ad-service.ts';
 import { createAudioService } from './audio/audio-service.ts';
 import { AndroidPickerDialog } from './date-time-picker/android-picker-dialog.tsx';
 import { IosPickerSheet } from './date-time-picker/ios-picker-sheet.tsx';
@@ -21,6 +22,7 @@ import { pdfPrinter } from './pdf-printer.ts';
 import { createImageDataUri } from './photos/encode-image.ts';
 import { photoFileStore } from './photos/photo-file-store.ts';
 import { photoPicker } from './photos/photo-picker.ts';
+import { createPurchaseService } from './purchases/purchase-service.ts';
 import { secureStore } from './secure-store.ts';
 import { createServerConnection } from './server-connection.ts';
 import type { Services } from './services.ts';
@@ -41,6 +43,8 @@ export function createDeviceServices(): Services {
     server: serverUrl ? createServerConnection(serverUrl) : undefined,
     secureStore,
     requestGoogleIdToken: createGoogleIdTokenRequester(),
+    purchases: createPurchaseService(Platform.OS === 'ios' ? 'ios' : 'android'),
+    ads: adService,
     photoPicker,
     photoFiles: photoFileStore,
     createImageDataUri,

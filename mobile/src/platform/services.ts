@@ -1,9 +1,11 @@
 import type { PageSize, PrintEngine } from '@well/domain/reports';
 import type { ComponentType } from 'react';
 import type { HashFunction, RxStorage } from 'rxdb';
+import type { AdService } from './ads/types.ts';
 import type { PickedFile, SharedFile } from './files/types.ts';
 import type { MapViewProps } from './map/types.ts';
 import type { ImageEncoding, PhotoFileStore } from './photos/types.ts';
+import type { PurchaseService } from './purchases/types.ts';
 
 /** `blocked` means that only the system settings can grant the permission. */
 export type PermissionState = 'undetermined' | 'granted' | 'denied' | 'blocked';
@@ -119,6 +121,8 @@ export type Services = {
   secureStore: SecureStore;
   /** Resolves to undefined when the user cancels. Absent in a build without Google client ids. */
   requestGoogleIdToken?: () => Promise<string | undefined>;
+  purchases: PurchaseService;
+  ads: AdService;
   photoPicker: PhotoPicker;
   photoFiles: PhotoFileStore;
   /** Returns a downscaled copy of the image without its metadata. */

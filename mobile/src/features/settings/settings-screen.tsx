@@ -12,6 +12,8 @@ import { Text } from '../../ui/text.tsx';
 import { AccountSection } from '../account/account-section.tsx';
 import { DeleteDataRow } from '../account/delete-data-row.tsx';
 import { OrphanedWellNotice } from '../account/orphaned-well-notice.tsx';
+import { AdPrivacyRow } from '../ads/ad-privacy-row.tsx';
+import { AdFreePanel } from '../purchases/ad-free-panel.tsx';
 import { UnitsSection } from './units-section.tsx';
 
 export function SettingsScreen() {
@@ -22,6 +24,12 @@ export function SettingsScreen() {
       <ScrollBody>
         <AccountSection />
         <UnitsSection />
+        <Section title="Ads">
+          <Card isList>
+            <AdFreePanel />
+            <AdPrivacyRow />
+          </Card>
+        </Section>
         <Section title="Reports">
           <Card isList>
             <LinkRow

@@ -1,7 +1,9 @@
 import { TabHeader } from '../../ui/header.tsx';
+import { Column } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { OrphanedWellNotice } from '../account/orphaned-well-notice.tsx';
 import { SyncBadge } from '../account/sync-badge.tsx';
+import { AdBanner } from '../ads/ad-banner.tsx';
 import { QueryFallback } from '../common/query-fallback.tsx';
 import { useWellList } from './use-well-list.ts';
 import { WellList } from './well-list.tsx';
@@ -17,7 +19,14 @@ export function WellsScreen() {
       }
     >
       <OrphanedWellNotice />
-      {query.status === 'ready' ? <WellList items={query.data} /> : <QueryFallback query={query} />}
+      <Column fill>
+        {query.status === 'ready' ? (
+          <WellList items={query.data} />
+        ) : (
+          <QueryFallback query={query} />
+        )}
+      </Column>
+      <AdBanner />
     </Screen>
   );
 }

@@ -1,0 +1,58 @@
+import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '../../platform/services-context.ts';
+import { createApiClient } from '../../sync/api-client.ts';
+import { useAccount } from '../account/account-context.ts';
+import { useQuery } from '../common/use-query.ts';
+import {
+  createEntitlement,
+  INITIAL_STATE,
+  type Entitlement,
+  type EntitlementState,
+} from './entitlement.ts';
+
+type EntitlementValue = EntitlementState & Pick<Entitlement, 'handleStoreResult'>;
+
+const EntitlementContext = createContext<EntitlementValue | null>(null);
+
+export function useEntitlement(): EntitlementValue {
+  const entitlement = use(EntitlementContext);
+  if (entitlement === null) throw new Error('useEntitlement requires an EntitlementProvider');
+  return entitlement;
+}
+
+export function EntitlementProvider({ children }: { children: ReactNode }) {
+  const services = useServices();
+  const { session, api: accountApi } = useAccount();
+  const userId = session.type === 'account' ? session.user.id : undefined;
+  const entitlement = useMemo(() => {
+    const api = accountApi ?? (services.server && createApiClient(services.server));
+    return createEntitlement(services, api, userId);
+  }, [services, accountApi, userId]);
+  const query = useQuery(useMemo(() => entitlement.observeState(), [entitlement]));
+
+  useEffect(() => {
+    const { purchases, network, logError } = services;
+    const startRefresh = () => void entitlement.refreshState().catch(logError);
+    const removeStoreListener = purchases.addListener((result) => {
+      entitlement.handleStoreResult(result).catch(logError);
+    });
+    const removeNetworkListener = network.addListener(startRefresh);
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') startRefresh();
+    });
+    startRefresh();
+    return () => {
+      removeStoreListener();
+      removeNetworkListener();
+      appStateSubscription.remove();
+    };
+  }, [services, entitlement]);
+
+  const state = query.status === 'ready' ? query.data : INITIAL_STATE;
+  return (
+    <EntitlementContext value={{ ...state, handleStoreResult: entitlement.handleStoreResult }}>
+      {children}
+    </EntitlementContext>
+  );
+}
