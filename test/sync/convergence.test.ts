@@ -51,7 +51,8 @@ const convergenceProperty = fc.asyncProperty(historyArbitrary, async (history) =
       .map(({ id }) => id);
     await context.expireDeletions();
     for (const session of history.lateSessions) await runSession(session);
-    for (const deviceIndex of DEVICE_INDEXES) await syncDevice(deviceIndex);
+    // The first round can push a deletion that an earlier device answers with `keep` in the second.
+    for (const deviceIndex of [...DEVICE_INDEXES, ...DEVICE_INDEXES]) await syncDevice(deviceIndex);
 
     const { records } = await readServerState(context);
     for (const deviceIndex of DEVICE_INDEXES) {
