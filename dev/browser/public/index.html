@@ -27,6 +27,10 @@
       div:has(> [role='img']) {
         touch-action: pan-y !important;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>
