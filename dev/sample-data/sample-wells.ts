@@ -23,6 +23,7 @@ export type ServiceVisit = {
 export type SampleWell = {
   passport: Omit<RecordContent<Well>, 'createdAt'>;
   history?: SampleHistory;
+  pumpingTestAgeDays?: number;
 };
 
 export const SAMPLE_WELLS: SampleWell[] = [
@@ -88,6 +89,7 @@ export const SAMPLE_WELLS: SampleWell[] = [
       drilledOn: '2011-09-27',
       airTempC: 10,
     },
+    pumpingTestAgeDays: 12,
     history: {
       monthCount: 48,
       ageDays: 3,

@@ -8,6 +8,7 @@ export function buildReportInput(overrides: Partial<ReportInput> = {}): ReportIn
     well: buildWell(),
     measurements: [],
     serviceEvents: [],
+    pumpingTests: [],
     photos: [],
     photoDataUris: new Map(),
     period: {},

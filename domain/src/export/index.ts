@@ -10,7 +10,8 @@ export {
 export { ARCHIVE_LIMITS } from './archive-limits.ts';
 export type { CsvOptions } from './csv-columns.ts';
 export * from './device-settings-schema.ts';
-export * from './log-csv.ts';
+export { formatMeasurementsCsv, formatServiceEventsCsv } from './log-csv.ts';
+export * from './pumping-tests-csv.ts';
 export * from './read-archive.ts';
 export { formatWellsCsv } from './wells-csv.ts';
 export * from './write-archive.ts';

@@ -19,7 +19,7 @@ import { sortWellsByName } from './wells-csv.ts';
 type LogTable<Row> = { rows: Row[]; getTimestamp: (row: Row) => string; columns: CsvColumn<Row>[] };
 
 /** Adds the columns that all log entries share, and orders the rows by well, then by time. */
-function formatLogCsv<Row extends { wellId: string; note?: string }>(
+export function formatLogCsv<Row extends { wellId: string; note?: string }>(
   wells: Well[],
   { rows, getTimestamp, columns }: LogTable<Row>,
   { decimalSeparator }: CsvOptions,

@@ -51,7 +51,7 @@ it.each([
 
 it('gives no transmissivity when the two methods disagree', () => {
   const input = buildInput(computeDrawdownM);
-  for (const reading of input.readings) if (reading.elapsedS > DURATION_S) reading.drawdownM *= 3;
+  for (const reading of input.readings) if (reading.elapsedS > DURATION_S) reading.drawdownM /= 3;
 
   expect(analyzePumpingTest(input).reason).toBe('methods_disagree');
 });

@@ -18,7 +18,7 @@ import type { Formatter } from '../units/index.ts';
 import type { ReportColors } from './types.ts';
 
 /** The content width of an A4 page in CSS pixels. */
-const CHART_WIDTH = 680;
+export const CHART_WIDTH = 680;
 const MAX_MARKER_COUNT = 40;
 
 type ChartStyle = { colors: ReportColors; formatter: Formatter };

@@ -7,6 +7,7 @@ import {
   parseWallClockTime,
   type Measurement,
   type Photo,
+  type PumpingTest,
   type ServiceEvent,
   type Well,
 } from '../records/index.ts';
@@ -19,6 +20,7 @@ export type ReportInput = {
   well: Well;
   measurements: readonly Measurement[];
   serviceEvents: readonly ServiceEvent[];
+  pumpingTests: readonly PumpingTest[];
   photos: readonly Photo[];
   /** Keyed by photo id. */
   photoDataUris: ReadonlyMap<string, string>;
@@ -69,6 +71,7 @@ export function createReportContext(input: ReportInput) {
     ...input,
     measurements: filterByPeriod(input.measurements, period),
     serviceEvents: filterByPeriod(input.serviceEvents, period),
+    pumpingTests: filterByPeriod(input.pumpingTests, period),
     photos: filterByPeriod(input.photos, period),
     history,
     evaluatedAt,

@@ -3,9 +3,10 @@ import { getLocalDate } from '../records/index.ts';
 /** Inclusive dates in the form YYYY-MM-DD. An absent date leaves that end unbounded. */
 export type ReportPeriod = { startDate?: string; endDate?: string };
 
-type DatedRecord = { takenAt: string } | { occurredAt: string };
+type DatedRecord = { takenAt: string } | { occurredAt: string } | { startedAt: string };
 
 export function getTimestamp(record: DatedRecord): string {
+  if ('startedAt' in record) return record.startedAt;
   return 'takenAt' in record ? record.takenAt : record.occurredAt;
 }
 

@@ -24,6 +24,7 @@ function renderRow({ cells, note }: TableRow): string {
 
 function renderBlockLines(block: Block): string[] {
   switch (block.type) {
+    case 'heading':
     case 'paragraph':
     case 'note':
       return [block.text];

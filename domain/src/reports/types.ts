@@ -28,6 +28,7 @@ export type TableRow = { cells: string[]; note?: string };
 
 /** Every string is plain text, except the fields named svg, which never contain user text. */
 export type Block =
+  | { type: 'heading'; text: string }
   | { type: 'paragraph'; text: string }
   | { type: 'note'; text: string }
   | ({ type: 'status' } & Status)

@@ -79,7 +79,7 @@ export function createDrawdownPlot(test: PumpingTest, { width, colors, formatter
       style: { fill: 'none', stroke: colors.textMuted, strokeWidth: 1.6 },
     },
     {
-      label: 'Fitted line',
+      label: 'Fit',
       path: [cooperJacob, theisRecovery].map((fit) => createFitPath(fit, readings, axes)).join(''),
       legendPath: 'M-8 0H8',
       style: { fill: 'none', stroke: colors.text, strokeWidth: 1.3, strokeDasharray: '4 2' },

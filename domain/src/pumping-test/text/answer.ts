@@ -10,6 +10,8 @@ const FLOW_MISMATCH_TEXT =
   'The water came back too slowly for the flow that was entered, so this rate is taken from the rising level. The pump may have slowed or drawn air, or the casing may be wider than entered.';
 const INTAKE_TEXT =
   'The level reached the pump intake. If the pump slowed or drew air there, the well gives less than this.';
+const ESTIMATED_FLOW_TEXT =
+  'The pump flow was not confirmed during the test. If it is wrong, this rate is wrong too.';
 /** A pump draws air before the level is at its intake. */
 const MIN_SUBMERGENCE_M = 0.3;
 
@@ -71,14 +73,15 @@ function explainMissingInflow({
   };
 }
 
-function findIntakeCaution(
-  { readings }: PumpingTest,
+function findFlowCaution(
+  { readings, isFlowEstimated }: PumpingTest,
   { pumpIntakeM = Infinity }: Well,
 ): string | undefined {
   const hasReachedIntake = readings.some(
     ({ levelM, isExcluded }) => !isExcluded && pumpIntakeM - levelM <= MIN_SUBMERGENCE_M,
   );
-  return hasReachedIntake ? INTAKE_TEXT : undefined;
+  if (hasReachedIntake) return INTAKE_TEXT;
+  return isFlowEstimated ? ESTIMATED_FLOW_TEXT : undefined;
 }
 
 export function describeAnswer(test: PumpingTest, well: Well, formatter: Formatter): TestAnswer {
@@ -98,6 +101,6 @@ export function describeAnswer(test: PumpingTest, well: Well, formatter: Formatt
       explainRecovery(analysis),
     ],
     inflow: { value, unit: symbol },
-    caution: hasFlowMismatch ? FLOW_MISMATCH_TEXT : findIntakeCaution(test, well),
+    caution: hasFlowMismatch ? FLOW_MISMATCH_TEXT : findFlowCaution(test, well),
   };
 }

@@ -66,6 +66,8 @@ function renderPhotos({ photos }: BlockOfType<'photos'>): string {
 
 export function renderBlock(block: Block, engine: PrintEngine): string {
   switch (block.type) {
+    case 'heading':
+      return renderText('h3', block.text);
     case 'paragraph':
       return renderText('p', block.text);
     case 'note':

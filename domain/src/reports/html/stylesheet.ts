@@ -22,6 +22,7 @@ svg { display: block; }
 dl { display: flex; flex-wrap: wrap; }
 dt, .note, .legend { font-size: 10.5px; color: ${colors.textMuted}; }
 b, .value { font-weight: 600; }
+section > h3 { margin-top: 14px; font-size: 14px; color: ${colors.primary}; }
 section > p { margin: 6px 0; }
 section > dl > div { width: 25%; padding: 4px 8px 4px 0; }
 
@@ -63,7 +64,7 @@ ol { padding-left: 20px; font-size: 13px; }
 ol li { margin-top: 7px; padding-left: 4px; }
 ol li::marker { font-weight: 600; color: ${colors.primary}; }
 
-.chart { margin-top: 14px; }
+.chart, .chart + dl { margin-top: 14px; }
 .legend { display: flex; flex-wrap: wrap; gap: 0 14px; }
 .legend span { display: flex; align-items: center; gap: 5px; }
 .legend svg { flex: none; width: 24px; height: 12px; }

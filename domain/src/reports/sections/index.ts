@@ -4,6 +4,7 @@ import { createDiagnosisBlocks } from './diagnoses.ts';
 import { createMeasurementBlocks } from './measurements.ts';
 import { createPassportBlocks } from './passport.ts';
 import { createPhotoBlocks } from './photos.ts';
+import { createPumpingTestBlocks } from './pumping-tests.ts';
 import { createServiceHistoryBlocks } from './service-history.ts';
 import { createSummaryBlocks } from './summary.ts';
 
@@ -15,6 +16,7 @@ export const REPORT_SECTIONS = [
   { id: 'charts', title: 'Charts', createBlocks: createChartBlocks },
   { id: 'measurements', title: 'Measurements', createBlocks: createMeasurementBlocks },
   { id: 'diagnoses', title: 'Diagnoses', createBlocks: createDiagnosisBlocks },
+  { id: 'pumpingTests', title: 'Pumping tests', createBlocks: createPumpingTestBlocks },
   { id: 'serviceHistory', title: 'Service history', createBlocks: createServiceHistoryBlocks },
   { id: 'photos', title: 'Photos', createBlocks: createPhotoBlocks },
 ] as const;

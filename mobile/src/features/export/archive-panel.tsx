@@ -12,6 +12,7 @@ const COUNTED_COLLECTIONS = [
   { name: 'wells', label: 'Wells' },
   { name: 'measurements', label: 'Measurements' },
   { name: 'serviceEvents', label: 'Service records' },
+  { name: 'pumpingTests', label: 'Pumping tests' },
   { name: 'photos', label: 'Photos' },
 ] as const;
 

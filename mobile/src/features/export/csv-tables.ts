@@ -1,5 +1,6 @@
 import {
   formatMeasurementsCsv,
+  formatPumpingTestsCsv,
   formatServiceEventsCsv,
   formatWellsCsv,
   type CsvOptions,
@@ -29,6 +30,12 @@ export const CSV_TABLES = {
     description: 'Cleanings, repairs and pump changes of all wells',
     formatCsv: ({ wells, serviceEvents }, options) =>
       formatServiceEventsCsv(wells, serviceEvents, options),
+  },
+  pumpingTestReadings: {
+    label: 'Pumping tests',
+    description: 'Every reading of all pumping tests, with its time and drawdown',
+    formatCsv: ({ wells, pumpingTests }, options) =>
+      formatPumpingTestsCsv(wells, pumpingTests, options),
   },
 } satisfies Record<string, CsvTable>;
 

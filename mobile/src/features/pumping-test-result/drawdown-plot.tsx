@@ -2,6 +2,7 @@ import {
   createDrawdownPlot,
   describeDrawdownPlot,
   DRAWDOWN_PLOT_HEIGHT,
+  listPhaseReadings,
   PHASE_TIME_NOTE,
   type PlotLayer,
 } from '@well/domain/pumping-test';
@@ -48,6 +49,7 @@ export function DrawdownPlot({ test }: { test: PumpingTest }) {
   const formatter = useFormatter();
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const { title, summary } = describeDrawdownPlot(test, formatter);
+  const hasRecovery = listPhaseReadings(test).some(({ phase }) => phase === 'recovery');
   // A running test renders once a second.
   const { gridPath, labels, layers } = useMemo(
     () => createDrawdownPlot(test, { width, colors, formatter }),
@@ -74,7 +76,7 @@ export function DrawdownPlot({ test }: { test: PumpingTest }) {
         </Plot>
       </Column>
       <Legend layers={layers} />
-      {test.pumpingDurationS !== undefined && (
+      {hasRecovery && (
         <Text variant="caption" color="textMuted">
           {PHASE_TIME_NOTE}
         </Text>

@@ -10,7 +10,7 @@ type PeriodNoticeProps = { options: ReportOptions; counts: RecordCounts; onShowA
 
 /** Warns about a period that is empty or very long. */
 export function PeriodNotice({ options, counts, onShowAll }: PeriodNoticeProps) {
-  const { measurementCount, eventCount, photoCount } = counts;
+  const { measurementCount, eventCount, pumpingTestCount, photoCount } = counts;
   if (measurementCount > LONG_REPORT_ROW_COUNT && options.sectionIds.includes('measurements')) {
     return (
       <Notice
@@ -20,7 +20,10 @@ export function PeriodNotice({ options, counts, onShowAll }: PeriodNoticeProps) 
       />
     );
   }
-  if (measurementCount + eventCount + photoCount > 0 || isPeriodReversed(options.period))
+  if (
+    measurementCount + eventCount + pumpingTestCount + photoCount > 0 ||
+    isPeriodReversed(options.period)
+  )
     return null;
   if (options.periodPreset === 'all') {
     return (

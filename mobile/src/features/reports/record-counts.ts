@@ -8,6 +8,7 @@ export function countRecords(log: WellLog, photos: Photo[], period: ReportPeriod
   return {
     measurementCount: filterByPeriod(log.measurements, period).length,
     eventCount: filterByPeriod(log.serviceEvents, period).length,
+    pumpingTestCount: filterByPeriod(log.pumpingTests, period).length,
     photoCount: filterByPeriod(photos, period).length,
     includedPhotoCount: selectReportPhotos(photos, period).length,
   };

@@ -21,6 +21,7 @@ function describeSections(counts: RecordCounts): Record<SectionId, string> {
     charts: 'Level, specific yield and depth over time',
     measurements: describeCount(counts.measurementCount),
     diagnoses: 'Each check with its values',
+    pumpingTests: describeCount(counts.pumpingTestCount),
     serviceHistory: describeCount(counts.eventCount),
     photos: photoPrefix + describeCount(photoCount),
   };

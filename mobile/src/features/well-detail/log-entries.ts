@@ -3,6 +3,7 @@ import {
   isLevelKind,
   sortByTime,
   type Measurement,
+  type PumpingTest,
   type ServiceEvent,
 } from '@well/domain/records';
 import { findCleaningEffect, listSpecificYields, type CleaningEffect } from '@well/domain/yield';
@@ -10,6 +11,7 @@ import type { WellLog } from '../wells/well-loader.tsx';
 
 export type LogEntry = { id: string; timeMs: number } & (
   | { category: 'level' | 'depth' | 'yield'; measurement: Measurement }
+  | { category: 'yield'; test: PumpingTest }
   | { category: 'service'; event: ServiceEvent; cleaningEffect: CleaningEffect }
 );
 
@@ -21,6 +23,10 @@ function createMeasurementEntry(measurement: Measurement): LogEntry {
     category: isLevelKind(kind) ? 'level' : kind,
     measurement,
   };
+}
+
+function createPumpingTestEntry(test: PumpingTest): LogEntry {
+  return { id: test.id, timeMs: Date.parse(test.startedAt), category: 'yield', test };
 }
 
 function createServiceEntries({ measurements, serviceEvents }: WellLog): LogEntry[] {
@@ -42,5 +48,6 @@ export function listLogEntries(log: WellLog): LogEntry[] {
   return sortByTime([
     ...createServiceEntries(log),
     ...log.measurements.map(createMeasurementEntry),
+    ...log.pumpingTests.map(createPumpingTestEntry),
   ]).reverse();
 }

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import type { Well } from '@well/domain/records';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useMemo, useState, type ReactNode } from 'react';
 import { CardSegment } from '../../ui/card.tsx';
@@ -12,6 +13,7 @@ import type { WellLog } from '../wells/well-loader.tsx';
 import { AddEntryButton } from './add-entry-button.tsx';
 import { listLogEntries, type LogEntry } from './log-entries.ts';
 import { MeasurementRow } from './measurement-row.tsx';
+import { PumpingTestRow } from './pumping-test-row.tsx';
 import { ServiceEventRow } from './service-event-row.tsx';
 
 type LogFilter = 'all' | LogEntry['category'];
@@ -24,7 +26,8 @@ const FILTER_OPTIONS: Option<LogFilter>[] = [
   { value: 'service', label: 'Service' },
 ];
 
-function EntryRow({ entry }: { entry: LogEntry }) {
+function EntryRow({ entry, well }: { entry: LogEntry; well: Well }) {
+  if ('test' in entry) return <PumpingTestRow test={entry.test} well={well} />;
   return entry.category === 'service' ? (
     <ServiceEventRow event={entry.event} cleaningEffect={entry.cleaningEffect} />
   ) : (
@@ -69,7 +72,7 @@ export function LogTab({ log, overview }: { log: WellLog; overview: ReactNode })
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
           {index > 0 && <Divider />}
-          <EntryRow entry={item} />
+          <EntryRow entry={item} well={log.well} />
         </CardSegment>
       )}
       ListEmptyComponent={

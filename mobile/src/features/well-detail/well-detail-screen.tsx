@@ -15,6 +15,7 @@ import { PhotosTab } from '../photos/photos-tab.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import type { WellLog } from '../wells/well-loader.tsx';
 import { LogTab } from './log-tab.tsx';
+import { NewPumpingTestLink, RunningPumpingTestLink } from './pumping-test-links.tsx';
 import { WellOverview } from './well-overview.tsx';
 
 const TABS = ['Log', 'Charts', 'Diagnostics', 'Photos'] as const;
@@ -26,6 +27,7 @@ export function WellDetailScreen({ log }: { log: WellLog }) {
   const [tab, setTab] = useState<(typeof TABS)[number]>('Log');
   const { diagnoses, rerunDiagnostics } = useDiagnoses(log);
   const { well } = log;
+  const runningTest = log.pumpingTests.find(({ isFinished }) => !isFinished);
   const casingText =
     well.casingDiameterMm === undefined
       ? ''
@@ -36,7 +38,10 @@ export function WellDetailScreen({ log }: { log: WellLog }) {
   }
 
   const overview = (
-    <WellOverview log={log} diagnoses={diagnoses} onStatusPress={() => setTab('Diagnostics')} />
+    <Column gap="md">
+      <WellOverview log={log} diagnoses={diagnoses} onStatusPress={() => setTab('Diagnostics')} />
+      {!runningTest && <NewPumpingTestLink wellId={well.id} />}
+    </Column>
   );
 
   return (
@@ -59,7 +64,8 @@ export function WellDetailScreen({ log }: { log: WellLog }) {
         </Row>
       }
     >
-      <Column style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm }}>
+      <Column gap="sm" style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm }}>
+        {runningTest && <RunningPumpingTestLink test={runningTest} />}
         <SegmentedControl
           role="tab"
           label="Sections"
