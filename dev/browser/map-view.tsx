@@ -20,6 +20,11 @@ function renderLayer({ id, type, paint }: MapLayer) {
   return <Layer key={id} id={id} type={type} paint={Object.fromEntries(entries)} />;
 }
 
+/** captureScreen waits for data-idle, because workers draw the map after React has rendered. */
+function updateIdleAttribute({ type, target: map }: MapEvent) {
+  map.getContainer().toggleAttribute('data-idle', type === 'idle');
+}
+
 /** Draws the phone's style and layers with MapLibre: the web build of @rnmapbox/maps cannot. */
 export function MapView(props: MapViewProps) {
   const { styleUrl, sources, markers, camera, bottomInset, onIdle, onPress, onError } = props;
@@ -39,6 +44,7 @@ export function MapView(props: MapViewProps) {
 
   return (
     <Map
+      id="map-view"
       ref={setMapHandle}
       workerUrl={WORKER_URL}
       style={{ position: 'absolute' }}
@@ -51,6 +57,8 @@ export function MapView(props: MapViewProps) {
       attributionControl={false}
       dragRotate={false}
       onStyleData={() => setHasStyle(true)}
+      onRender={updateIdleAttribute}
+      onIdle={updateIdleAttribute}
       onLoad={reportViewport}
       onMoveEnd={reportViewport}
       onClick={({ lngLat }) => onPress({ lat: lngLat.lat, lon: lngLat.lng })}
@@ -72,13 +80,7 @@ export function MapView(props: MapViewProps) {
           </Source>
         ))}
       {markers.map(({ id, coordinates: { lat, lon }, element }) => (
-        <Marker
-          key={id}
-          latitude={lat}
-          longitude={lon}
-
-          style={{ pointerEvents: 'none' }}
-        >
+        <Marker key={id} latitude={lat} longitude={lon} style={{ pointerEvents: 'none' }}>
           {element}
         </Marker>
       ))}
