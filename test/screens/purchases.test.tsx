@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createStorePurchase } from '../../dev/fakes/fake-purchases.ts';
-import { createAccountOptions } from '../support/account-options.ts';
+import { createAccountOptions, setServerTime } from '../support/account-options.ts';
 import { createMemorySecureStore } from '../support/memory-secure-store.ts';
 import {
   BANNER_TEXT,
@@ -155,6 +155,32 @@ describe('the server', () => {
   it('removes the unlock after a refund that the device has not seen', async () => {
     const app = await renderSettings(await createAccountOptions('dev-owner'));
     await buyAdFree();
+
+    refundToken(app.controls.getState().storePurchase!.purchaseToken);
+    await app.setAppState('active');
+
+    expect(await screen.findByText('Your purchase was refunded')).toBeOnTheScreen();
+  });
+
+  async function buyAndExpireSignIn() {
+    const app = await renderSettings(await createAccountOptions('dev-owner'));
+    await buyAdFree();
+    await screen.findByText(CONFIRMED_TEXT);
+    setServerTime('2036-01-01T00:00:00Z');
+    await app.setAppState('active');
+    await screen.findByText('Sign-in expired');
+    await flushTimers();
+    return app;
+  }
+
+  it('keeps the unlock after the sign-in expires', async () => {
+    await buyAndExpireSignIn();
+
+    expect(screen.getByText(CONFIRMED_TEXT)).toBeOnTheScreen();
+  });
+
+  it('applies a refund after the sign-in expires', async () => {
+    const app = await buyAndExpireSignIn();
 
     refundToken(app.controls.getState().storePurchase!.purchaseToken);
     await app.setAppState('active');

@@ -1,7 +1,6 @@
 import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../platform/services-context.ts';
-import { createApiClient } from '../../sync/api-client.ts';
 import { useAccount } from '../account/account-context.ts';
 import { useQuery } from '../common/use-query.ts';
 import {
@@ -23,12 +22,13 @@ export function useEntitlement(): EntitlementValue {
 
 export function EntitlementProvider({ children }: { children: ReactNode }) {
   const services = useServices();
-  const { session, api: accountApi } = useAccount();
+  const { session, api } = useAccount();
   const userId = session.type === 'account' ? session.user.id : undefined;
-  const entitlement = useMemo(() => {
-    const api = accountApi ?? (services.server && createApiClient(services.server));
-    return createEntitlement(services, api, userId);
-  }, [services, accountApi, userId]);
+  const accountApi = session.type === 'account' && session.tokens ? api : undefined;
+  const entitlement = useMemo(
+    () => createEntitlement(services, accountApi, userId),
+    [services, accountApi, userId],
+  );
   const query = useQuery(useMemo(() => entitlement.observeState(), [entitlement]));
 
   useEffect(() => {

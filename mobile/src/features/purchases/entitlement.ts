@@ -8,7 +8,7 @@ import { BehaviorSubject, type Observable } from 'rxjs';
 import { createTaskQueue } from '../../database/task-queue.ts';
 import type { StoreResult } from '../../platform/purchases/types.ts';
 import type { Services } from '../../platform/services.ts';
-import type { ApiClient } from '../../sync/api-client.ts';
+import { createApiClient, type ApiClient } from '../../sync/api-client.ts';
 import {
   addPurchase,
   isAdFree,
@@ -41,10 +41,10 @@ export type Entitlement = {
   handleStoreResult: (result: StoreResult) => Promise<void>;
 };
 
-/** api is absent in a build without a server, and userId for a guest. */
+/** A guest has neither accountApi nor userId. An expired sign-in has only userId. */
 export function createEntitlement(
-  { purchases, secureStore, network, logError }: Services,
-  api?: ApiClient,
+  { purchases, secureStore, network, server, logError }: Services,
+  accountApi?: ApiClient,
   userId?: string,
 ): Entitlement {
   const states = new BehaviorSubject(INITIAL_STATE);
@@ -81,18 +81,22 @@ export function createEntitlement(
   }
 
   async function verifyPurchase(): Promise<void> {
-    if (!api) return;
+    if (!server) return;
+    const api = accountApi ?? createApiClient(server);
     const { purchase } = await readRecord(secureStore);
     if (!purchase || purchase.status === 'refunded') return;
     const request = { method: 'POST', json: purchase.claim } as const;
     const { status } = await api.requestJson<ClaimResponse>('/purchases/claim', request);
     if (status === 'pending') return;
     await updateRecord((record) => setPurchaseStatus(record, purchase.claim, status));
+    // Without accountApi, GET /purchases cannot revoke the account's copy of the unlock.
+    if (status === 'refunded' && !accountApi)
+      await updateRecord((record) => ({ ...record, adFreeUserId: undefined }));
   }
 
   async function fetchAccountPurchases(): Promise<void> {
-    if (!api || userId === undefined) return;
-    const response = await api.requestJson<PurchasesResponse>('/purchases');
+    if (!accountApi) return;
+    const response = await accountApi.requestJson<PurchasesResponse>('/purchases');
     const isOwned = response.purchases.some(
       ({ productId, active }) => productId === AD_FREE_PRODUCT_ID && active,
     );
