@@ -75,6 +75,7 @@ it.each([
   '/wells/[wellId]/level-meter',
   '/wells/[wellId]/yield-calculator',
   '/wells/[wellId]/measurements/new',
+  '/wells/[wellId]/pumping-tests/new',
 ])('shows no ad on %s', async (route) => {
   const app = await renderWell();
   await pressButton('Back');
