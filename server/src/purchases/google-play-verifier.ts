@@ -10,10 +10,18 @@ const STATUS_BY_PURCHASE_STATE = new Map<unknown, PurchaseStatus>([
 /** These reasons concern the token. Others, such as applicationNotFound, concern the server. */
 const REJECTION_REASONS = new Set<unknown>([
   'invalid',
+  'invalidValue',
   'purchaseTokenDoesNotMatchPackageName',
   'purchaseTokenDoesNotMatchProductId',
+  'purchaseTokenMismatch',
   'purchaseTokenNoLongerValid',
   'purchaseTokenNotFound',
+]);
+
+/** An acknowledgement fails with these reasons when the device or another claim also sends one. */
+const ACKNOWLEDGEMENT_CONFLICT_REASONS = new Set<unknown>([
+  'concurrentUpdate',
+  'invalidPurchaseState',
 ]);
 
 type GooglePlayOptions = {
@@ -68,7 +76,10 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): PurchaseVe
     if (status === 'active' && !purchase.acknowledgementState) {
       await products
         .acknowledge({ packageName, productId, token, requestBody: {} })
-        .catch(throwRedactedError);
+        .catch((error: unknown) => {
+          if (!ACKNOWLEDGEMENT_CONFLICT_REASONS.has(getErrorReason(error)))
+            throwRedactedError(error);
+        });
     }
     return status;
   }

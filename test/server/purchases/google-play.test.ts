@@ -27,12 +27,13 @@ function resetConnection(context: Context): Response {
 }
 
 async function startGooglePlay(respondToGet = respondWithPurchase()) {
-  const store = { respondToGet, acknowledgementStatus: 204, postedActions: [] as string[] };
+  const respondToPost: Responder = (context) => context.body(null, 204);
+  const store = { respondToGet, respondToPost, postedActions: [] as string[] };
   const routes = new Hono();
   routes.get(TOKEN_ROUTE, (context) => store.respondToGet(context));
   routes.post(TOKEN_ROUTE, (context) => {
     store.postedActions.push(context.req.param('token'));
-    return new Response(null, { status: store.acknowledgementStatus });
+    return store.respondToPost(context);
   });
   // With a fixed access token, the SDK contacts no token endpoint or metadata server.
   const authClient = new auth.OAuth2();
@@ -62,6 +63,9 @@ describe('a Google Play claim', () => {
       respondWithError(400, 'purchaseTokenDoesNotMatchPackageName'),
     ],
     ['a forged token', 'rejected', respondWithError(400, 'invalid')],
+    ['a malformed token', 'rejected', respondWithError(400, 'invalidValue')],
+    ['a mismatched token', 'rejected', respondWithError(400, 'purchaseTokenMismatch')],
+    ['an invalidated token', 'rejected', respondWithError(410, 'purchaseTokenNoLongerValid')],
     ['an unknown token', 'rejected', respondWithError(404, 'purchaseTokenNotFound')],
     ['refused credentials', 503, respondWithError(401, 'permissionDenied')],
     ['an unknown packageName', 503, respondWithError(404, 'applicationNotFound')],
@@ -114,9 +118,21 @@ describe('a Google Play claim', () => {
 
   it('answers 503 if the acknowledgement fails', async () => {
     const { server, store } = await startGooglePlay();
-    store.acknowledgementStatus = 500;
+    store.respondToPost = respondWithError(500, 'backendError');
 
     expect(await server.claimToken(TOKEN)).toBe(503);
+  });
+
+  it.each([
+    [409, 'concurrentUpdate'],
+    [400, 'invalidPurchaseState'],
+  ])('records a purchase whose acknowledgement conflicts with %i %s', async (status, reason) => {
+    const { server, store } = await startGooglePlay();
+    store.respondToPost = respondWithError(status, reason);
+
+    await server.claimToken(TOKEN, 'alice');
+
+    expect(await server.listPurchases('alice')).toMatchObject([{ active: true }]);
   });
 
   it('sends a token with URL syntax as one path segment', async () => {
