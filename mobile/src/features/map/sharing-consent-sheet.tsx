@@ -1,4 +1,5 @@
 import type { Well } from '@well/domain/records';
+import { formatCount } from '@well/domain/text';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
@@ -14,7 +15,7 @@ import { useAsyncAction } from '../common/use-async-action.ts';
 import { WriteErrorNotice } from '../common/write-error-notice.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { formatDistance } from './cell-text.ts';
-import { countClientWells, formatSharingCounts, formatWellCount } from './sharing-summary.ts';
+import { countClientWells, formatSharingCounts } from './sharing-summary.ts';
 
 export function SharingConsentSheet({ wells, onClose }: { wells: Well[]; onClose: () => void }) {
   const database = useDatabase();
@@ -32,12 +33,12 @@ export function SharingConsentSheet({ wells, onClose }: { wells: Well[]; onClose
         <ListRow
           icon={Grid2x2}
           title="Only as part of an area"
-          description={`A square of ${formatDistance(500, formatter)}, or ${formatDistance(8000, formatter)} where wells are few, with wells of at least three owners.`}
+          description={`A square of ${formatDistance(500, formatter)}, or ${formatDistance(8000, formatter)} where wells are few, with wells of at least three owners. Each client name counts as an owner.`}
         />
         <ListRow
           icon={Users}
           title="What signed-in users see"
-          description="The area’s number of wells, and four rounded values: median water level, median depth, yearly trend and share of wells with warnings."
+          description="The area’s number of wells, and four rounded values: median water level, median depth, yearly trend and share of wells with warnings. Where few share, someone could work out your rounded values."
         />
         <ListRow
           icon={Lock}
@@ -47,13 +48,13 @@ export function SharingConsentSheet({ wells, onClose }: { wells: Well[]; onClose
         />
       </Column>
       <Text>
-        {`${formatSharingCounts(wells, 'will be shared')} New wells are shared too, unless you leave them out in their form. Stop at any time: changes show within a day.`}
+        {`${formatSharingCounts(wells, 'will be shared')} New wells, also for clients, are shared unless you leave them out. Stop at any time: changes show within a day of syncing.`}
       </Text>
       {clientWellCount > 0 && (
         <Card isList>
           <SwitchRow
             title="My clients agree"
-            description={`You keep ${formatWellCount(clientWellCount)} for clients. Confirm that they agree to sharing.`}
+            description={`You keep ${formatCount(clientWellCount, 'well')} for clients. Confirm that they agree to sharing.`}
             value={haveClientsAgreed}
             onChange={setHaveClientsAgreed}
           />

@@ -1,10 +1,7 @@
 import type { Well } from '@well/domain/records';
+import { formatCount } from '@well/domain/text';
 import { partition } from 'es-toolkit';
 import { hasLocation } from './geography.ts';
-
-export function formatWellCount(wellCount: number): string {
-  return wellCount === 1 ? '1 well' : `${wellCount} wells`;
-}
 
 /** Includes wells without a location, because adding one later shares them. */
 export function countClientWells(wells: Well[]): number {
@@ -16,7 +13,7 @@ export function formatSharingCounts(wells: Well[], predicate: 'shared' | 'will b
   const [excludedWells, includedWells] = partition(wells, (well) => well.excludeFromMap === true);
   const sharedCount = includedWells.filter(hasLocation).length;
   const unlocatedCount = includedWells.length - sharedCount;
-  const parts = [`${formatWellCount(sharedCount)} ${predicate}`];
+  const parts = [`${formatCount(sharedCount, 'well')} ${predicate}`];
   if (excludedWells.length > 0) parts.push(`${excludedWells.length} left out`);
   if (unlocatedCount > 0) parts.push(`${unlocatedCount} without a location`);
   return `${parts.join(', ')}.`;
