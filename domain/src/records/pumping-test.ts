@@ -9,10 +9,12 @@ import {
 import { LIMITS } from './limits.ts';
 
 export const MAX_TEST_READING_COUNT = 500;
-const ELAPSED_RANGE_S = { min: 0, max: 366 * 86_400 };
+export const MAX_TEST_DURATION_S = 366 * 86_400;
+const ELAPSED_RANGE_S = { min: 0, max: MAX_TEST_DURATION_S };
 const READING_METHODS = ['acoustic', 'manual'] as const;
+const STATIC_LEVEL_CONFIDENCES = ['high', 'medium'] as const;
 
-type ReadingMethod = (typeof READING_METHODS)[number];
+export type ReadingMethod = (typeof READING_METHODS)[number];
 
 /** elapsedS counts from the start of pumping, also during recovery. */
 export type TestReading = {
@@ -28,7 +30,14 @@ export type PumpingTest = RecordMetadata & {
   /** The start of pumping. */
   startedAt: string;
   staticLevelM: number;
+  /** Present until the static level has been inserted into the log. */
+  pendingStaticLevel?: {
+    method: ReadingMethod;
+    confidence: (typeof STATIC_LEVEL_CONFIDENCES)[number];
+  };
   flowM3h: number;
+  /** True until the user has confirmed or corrected flowM3h after the start of pumping. */
+  isFlowEstimated?: boolean;
   casingDiameterMm: number;
   /** How the next scheduled reading is taken. */
   method: ReadingMethod;
@@ -53,7 +62,15 @@ export const pumpingTestSchema: ObjectSchema<PumpingTest> = object({
   wellId: idSchema,
   startedAt: timestampSchema.required(),
   staticLevelM: createNumberSchema(LIMITS.levelM).required(),
+  pendingStaticLevel: object({
+    method: string().required().oneOf(READING_METHODS),
+    confidence: string().required().oneOf(STATIC_LEVEL_CONFIDENCES),
+  })
+    .noUnknown()
+    .optional()
+    .default(undefined),
   flowM3h: createNumberSchema(LIMITS.expectedFlowM3h).required(),
+  isFlowEstimated: boolean(),
   casingDiameterMm: createNumberSchema(LIMITS.casingDiameterMm).required(),
   method: string().required().oneOf(READING_METHODS),
   airTempC: createNumberSchema(LIMITS.airTempC),

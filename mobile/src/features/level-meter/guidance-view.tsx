@@ -1,4 +1,3 @@
-import { LIMITS } from '@well/domain/records';
 import Activity from 'lucide-react-native/icons/activity';
 import Mic from 'lucide-react-native/icons/mic';
 import { useWatch } from 'react-hook-form';
@@ -9,6 +8,7 @@ import { FormNumberField } from '../forms/form-number-field.tsx';
 import { GuidanceCard } from './guidance-card.tsx';
 import type { MeterController } from './meter-controller.ts';
 import { LevelKindControl, ManualEntryButton } from './meter-controls.tsx';
+import { AIR_TEMP_FIELD_PROPS } from './meter-form.ts';
 import { MeterFrame } from './meter-frame.tsx';
 import { TapeCorrectionNotice } from './tape-correction-notice.tsx';
 import { WellSizeFields } from './well-size-fields.tsx';
@@ -57,15 +57,7 @@ export function GuidanceView({ meter, needsPermission }: GuidanceViewProps) {
         />
       )}
       <WellSizeFields meter={meter} />
-      <FormNumberField
-        control={control}
-        name="airTempC"
-        label="Air temperature inside the well"
-        quantity="temperature"
-        range={LIMITS.airTempC}
-        requiredMessage="Enter the air temperature inside the well."
-        hint="About as cool as the well’s water, whatever the weather."
-      />
+      <FormNumberField control={control} {...AIR_TEMP_FIELD_PROPS} />
       {log && <TapeCorrectionNotice well={log.well} airTempC={airTempC} />}
       <GuidanceCard />
     </MeterFrame>

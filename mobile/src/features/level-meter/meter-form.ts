@@ -1,10 +1,19 @@
 import type { LevelReading } from '@well/domain/acoustics';
-import type { LevelKind, Well } from '@well/domain/records';
+import { LIMITS, type LevelKind, type Well } from '@well/domain/records';
 import { toOptionalNumber, type NumberValue } from '../forms/form-values.ts';
 import type { MeasurementDraft } from '../measurements/use-save-measurement.tsx';
 import type { WellAcoustics } from './level-recorder.ts';
 
-const DEFAULT_AIR_TEMP_C = 10;
+export const DEFAULT_AIR_TEMP_C = 10;
+
+export const AIR_TEMP_FIELD_PROPS = {
+  name: 'airTempC',
+  label: 'Air temperature inside the well',
+  quantity: 'temperature',
+  range: LIMITS.airTempC,
+  requiredMessage: 'Enter the air temperature inside the well.',
+  hint: 'About as cool as the well’s water, whatever the weather.',
+} as const;
 
 export type MeterFormValues = {
   kind: LevelKind;

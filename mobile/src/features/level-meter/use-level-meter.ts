@@ -79,7 +79,7 @@ export function useLevelMeter() {
     const { buffers } = state.recording;
     const settings = { ...state.recording.settings, soundSpeedFactor };
     const estimate = estimateWaterLevel(concatenateBuffers(buffers), settings);
-    setState({ ...state, recording: { estimate, settings, buffers } });
+    setState({ ...state, recording: { ...state.recording, estimate, settings } });
   }
 
   return {

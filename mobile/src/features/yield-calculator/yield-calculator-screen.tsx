@@ -14,11 +14,12 @@ import { Screen, ScrollBody } from '../../ui/screen.tsx';
 import { FormSwitchRow } from '../forms/form-choice-fields.tsx';
 import { FormNumberField } from '../forms/form-number-field.tsx';
 import { useDiscardGuard } from '../forms/use-discard-guard.tsx';
+import { USER_EDIT_OPTIONS } from '../forms/user-edit-options.ts';
+import { EmbeddedLevelMeter, type AcousticLevel } from '../level-meter/embedded-level-meter.tsx';
 import { useSaveMeasurement } from '../measurements/use-save-measurement.tsx';
 import { YIELD_FIELD_PROPS } from '../measurements/yield-field-props.ts';
 import type { WellLog } from '../wells/well-loader.tsx';
 import { ContainerField } from './container-field.tsx';
-import { DynamicLevelMeter, type AcousticLevel } from './dynamic-level-meter.tsx';
 import { FillTimeField } from './fill-time-field.tsx';
 import { SpecificYieldNotice } from './specific-yield-notice.tsx';
 import { StopwatchCard } from './stopwatch-card.tsx';
@@ -28,9 +29,6 @@ import { YieldCard } from './yield-card.tsx';
 import { YieldFooter } from './yield-footer.tsx';
 import { createYieldDraft, EMPTY_YIELD_FORM_VALUES } from './yield-form-values.ts';
 import { YieldHelpButton } from './yield-help-button.tsx';
-
-/** Makes setValue behave like typed input. */
-const USER_EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 /** Calculates the yield of the given well or, without one, of a well that is chosen on saving. */
 export function YieldCalculatorScreen({ log }: { log?: WellLog }) {
@@ -124,8 +122,9 @@ export function YieldCalculatorScreen({ log }: { log?: WellLog }) {
         </Screen>
       </Column>
       {isMeterOpen && (
-        <DynamicLevelMeter
+        <EmbeddedLevelMeter
           log={log}
+          kind="dynamic_level"
           onMeasured={applyAcousticLevel}
           onClose={() => setIsMeterOpen(false)}
         />

@@ -1,11 +1,4 @@
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import { useState } from 'react';
-import { IconButton } from '../../ui/button.tsx';
-import { Column } from '../../ui/layout.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
-import { Text } from '../../ui/text.tsx';
-
-const TITLE = 'How to measure yield';
+import { HelpButton } from '../common/help-button.tsx';
 
 const STEPS = [
   {
@@ -27,20 +20,5 @@ const STEPS = [
 ];
 
 export function YieldHelpButton() {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <IconButton label={TITLE} icon={CircleQuestionMark} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet title={TITLE} onDismiss={() => setIsOpen(false)}>
-          {STEPS.map(({ title, text }, index) => (
-            <Column key={title} accessible>
-              <Text variant="label">{`${index + 1}. ${title}`}</Text>
-              <Text color="textMuted">{text}</Text>
-            </Column>
-          ))}
-        </Sheet>
-      )}
-    </>
-  );
+  return <HelpButton label="How to measure yield" steps={STEPS} />;
 }

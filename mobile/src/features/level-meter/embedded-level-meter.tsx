@@ -1,23 +1,25 @@
+import type { Confidence, LevelKind } from '@well/domain/records';
 import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { MeterController } from '../level-meter/meter-controller.ts';
-import { getWellAcoustics } from '../level-meter/meter-form.ts';
-import { MeterView } from '../level-meter/meter-view.tsx';
-import { useMeterSession } from '../level-meter/use-meter-session.ts';
 import type { WellLog } from '../wells/well-loader.tsx';
+import type { MeterController } from './meter-controller.ts';
+import { getWellAcoustics } from './meter-form.ts';
+import { MeterView } from './meter-view.tsx';
+import { useMeterSession } from './use-meter-session.ts';
 
-export type AcousticLevel = { levelM: number; airTempC: number };
+export type AcousticLevel = { levelM: number; airTempC: number; confidence: Confidence };
 
-type DynamicLevelMeterProps = {
+type EmbeddedLevelMeterProps = {
   log: WellLog | undefined;
+  kind: LevelKind;
   onMeasured: (level: AcousticLevel) => void;
   onClose: () => void;
 };
 
-/** The level meter as a full-screen modal, which leaves the calculator mounted beneath it. */
-export function DynamicLevelMeter({ log, onMeasured, onClose }: DynamicLevelMeterProps) {
+/** The level meter as a full-screen modal, which leaves the calling form mounted beneath it. */
+export function EmbeddedLevelMeter({ log, kind, onMeasured, onClose }: EmbeddedLevelMeterProps) {
   const isMotionReduced = useReducedMotion();
-  const { form, state, permission, actions } = useMeterSession(log?.well, 'dynamic_level');
+  const { form, state, permission, actions } = useMeterSession(log?.well, kind);
   const meter: MeterController = {
     ...actions,
     log,
@@ -29,7 +31,7 @@ export function DynamicLevelMeter({ log, onMeasured, onClose }: DynamicLevelMete
     saveAction: { isPending: false, hasFailed: false },
     saveReading: ({ reading }) => {
       const { airTempC } = getWellAcoustics(form.getValues(), log?.well);
-      onMeasured({ levelM: reading.levelM, airTempC });
+      onMeasured({ levelM: reading.levelM, airTempC, confidence: reading.confidence });
     },
   };
   return (
