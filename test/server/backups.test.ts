@@ -258,3 +258,23 @@ describe('the npm scripts', () => {
     });
   });
 });
+
+it('does not restore consent to the map, which may have been withdrawn since', async () => {
+  const { storage, server, account, restoreServer } = await createBackupContext();
+  const { updatedAt, writeId } = account.well;
+  await pushRecord(server, account, 'settings', {
+    id: 'shareToMap',
+    value: true,
+    updatedAt,
+    writeId,
+    deleted: false,
+  });
+  const pullSettings = async (source) =>
+    (await sendRequest(source, account, '/sync/pull?collection=settings&since=0')).text();
+  expect(await pullSettings(server)).toContain('shareToMap');
+  const backupName = await createBackup(storage, new Date(Date.now() + 60_000));
+
+  const restoredServer = await restoreServer('intact', backupName);
+
+  expect(await pullSettings(restoredServer)).not.toContain('shareToMap');
+});

@@ -63,6 +63,9 @@ async function prepareDatabase(
   for (const table of ['refreshTokens', 'deletionCodes', 'outbox'] as const) {
     await database.deleteFrom(table).execute();
   }
+  // A user may have opted out since the backup. Each phone pushes its present choice again.
+  await database.deleteFrom('settings').where('id', '=', 'shareToMap').execute();
+  await database.deleteFrom('mapPublication').execute();
   await database.updateTable('metadata').set({ epoch: randomUUID() }).execute();
 }
 
