@@ -1,15 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getRecoveryStatus } from '@well/domain/pumping-schedule';
 import { analyzeStoredTest } from '@well/domain/pumping-test';
-import type { TestReading } from '@well/domain/records';
-import { renderPumpingTest } from '../support/render-pumping-test.ts';
+import { buildReading, renderPumpingTest } from '../support/render-pumping-test.ts';
 import { fillFields, pressButton, selectOption } from '../support/screen-actions.ts';
 
 const RETRY_TIMEOUT = { timeout: 5000 };
-
-function buildReading(elapsedS: number, levelM: number): TestReading {
-  return { elapsedS, levelM, method: 'manual', isExcluded: false };
-}
 
 async function startPumping() {
   await pressButton('Continue');
@@ -260,6 +255,18 @@ describe('pumping', () => {
     expect(await screen.findByText(/reaches the pump intake in about 2\smin/)).toBeOnTheScreen();
   });
 
+  it('warns when an excluded reading by sound is near the intake', async () => {
+    const context = await renderPumpingTest({
+      well: { pumpIntakeM: 30 },
+      test: { readings: [buildReading(3000, 22.9), buildReading(3600, 23)] },
+      getLevelM: () => 29.5,
+    });
+
+    await context.takeScheduledReading();
+
+    expect(screen.getByText('Water may be near the pump intake')).toBeOnTheScreen();
+  });
+
   it('measures at least every two minutes near the intake', async () => {
     const context = await renderPumpingTest({
       well: { pumpIntakeM: 23.5 },
@@ -318,6 +325,35 @@ describe('pumping', () => {
       elapsedS: 4203,
       isExcluded: false,
     });
+  });
+});
+
+describe('leaving the screen', () => {
+  it('warns that the readings and the intake warning pause', async () => {
+    await renderPumpingTest({ test: {} });
+
+    await pressButton('Close');
+
+    expect(await screen.findByText(/takes no readings and cannot warn you/)).toBeOnTheScreen();
+  });
+
+  it('warns about an unsaved tape reading', async () => {
+    const context = await renderPumpingTest({ test: { method: 'manual' } });
+    await context.advanceClockTo(30);
+    await fillFields({ 'Depth to water': '21' });
+
+    await pressButton('Close');
+
+    expect(await screen.findByText(/not saved and will be lost/)).toBeOnTheScreen();
+  });
+
+  it('releases the wake lock once confirmed', async () => {
+    const context = await renderPumpingTest({ test: {} });
+    await pressButton('Close');
+
+    await pressButton('Leave');
+
+    await waitFor(() => expect(context.getApp().sideEffects.activeWakeLockCount).toBe(0));
   });
 });
 

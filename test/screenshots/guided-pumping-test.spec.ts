@@ -106,3 +106,16 @@ test('near the intake', async ({ page }) => {
   await openRunningTest(page, 40.1, { well: { pumpIntakeM: 20.8 } });
   await captureScreen(page, 'guided-intake');
 });
+
+test('an excluded reading near the intake', async ({ page }) => {
+  const readings = [...PUMPING_READINGS, { ...buildReading(50, 33.5), isExcluded: true }];
+  await openRunningTest(page, 50.1, { test: { readings } });
+  await captureScreen(page, 'guided-intake-unconfirmed');
+});
+
+test('leaving the screen', async ({ page }) => {
+  await openRunningTest(page, 42.2);
+  await pressButton(page, 'Close');
+  await waitForText(page, 'Leave the test?');
+  await captureScreen(page, 'guided-exit');
+});

@@ -32,6 +32,16 @@ test('result and correction', async ({ page }) => {
   await captureScreen(page, 'pumping-result-correction');
 });
 
+test('an unconfirmed flow', async ({ page }) => {
+  await openWellWithTest(page, { isFlowEstimated: true });
+  await pressButton(page, /^Pumping test, /);
+  await waitForText(page, 'For the engineer');
+  await captureScreen(page, 'pumping-result-caution');
+  await pressButton(page, 'Enter the measured flow');
+  await waitForText(page, 'Use this flow');
+  await captureScreen(page, 'pumping-result-flow');
+});
+
 test('too little data', async ({ page }) => {
   await openWellWithTest(page, {
     pumpingDurationS: 150,

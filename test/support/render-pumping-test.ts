@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { getNextReadingS } from '@well/domain/pumping-schedule';
-import type { PumpingTest, RecordContent, Well } from '@well/domain/records';
+import type { PumpingTest, RecordContent, TestReading, Well } from '@well/domain/records';
 import { firstValueFrom } from 'rxjs';
 import type { DevState } from '../../dev/fakes/dev-controls.ts';
 import { SCENARIOS, simulateRecording } from '../../dev/simulator/index.ts';
@@ -31,6 +31,10 @@ type Options = {
   /** The true level, or null for no echo. */
   getLevelM?: (elapsedS: number) => number | null;
 };
+
+export function buildReading(elapsedS: number, levelM: number): TestReading {
+  return { elapsedS, levelM, method: 'manual', isExcluded: false };
+}
 
 let activeStorage: DatabaseTestContext | undefined;
 

@@ -8,8 +8,12 @@ const REACTION_TIME_S = 300;
 /** The rate of fall is averaged from this share of the elapsed time, which suppresses scatter. */
 const RATE_PERIOD_START_RATIO = 0.8;
 
-/** arrivalS is the elapsed time at which the level reaches the intake at its current rate. */
-export type IntakeWarning = { type: 'near' } | { type: 'approaching'; arrivalS: number };
+export type IntakeWarning =
+  | { type: 'near' }
+  /** The latest reading is near the intake, but is excluded. */
+  | { type: 'unconfirmed' }
+  /** arrivalS is the elapsed time at which the level reaches the intake at its current rate. */
+  | { type: 'approaching'; arrivalS: number };
 
 /** Warns as soon as waiting for the next reading could leave too little time to react. */
 export function findIntakeWarning(test: TestProgress, intakeM: number): IntakeWarning | undefined {
@@ -17,6 +21,12 @@ export function findIntakeWarning(test: TestProgress, intakeM: number): IntakeWa
   const latest = getLatestLevel(test);
   const submergenceM = intakeM - latest.levelM;
   if (submergenceM <= MIN_SUBMERGENCE_M) return { type: 'near' };
+
+  // A real sudden fall, as when a fracture is dewatered, is also excluded as implausible.
+  const lastReading = test.readings.at(-1);
+  if (lastReading?.method === 'acoustic' && intakeM - lastReading.levelM <= MIN_SUBMERGENCE_M) {
+    return { type: 'unconfirmed' };
+  }
 
   const earlier = getLatestLevel(test, RATE_PERIOD_START_RATIO * latest.elapsedS);
   if (latest.levelM <= earlier.levelM) return undefined;

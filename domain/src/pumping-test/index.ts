@@ -8,3 +8,4 @@ export * from './stored-test.ts';
 export { describeAnswer, type TestAnswer } from './text/answer.ts';
 export * from './text/figures.ts';
 export * from './text/readings.ts';
+export { computeYieldValues } from './yield-values.ts';

@@ -13,7 +13,7 @@ const INTAKE_TEXT =
 const ESTIMATED_FLOW_TEXT =
   'The pump flow was not confirmed during the test. If it is wrong, this rate is wrong too.';
 /** A pump draws air before the level is at its intake. */
-const MIN_SUBMERGENCE_M = 0.3;
+const AIR_ENTRY_SUBMERGENCE_M = 0.3;
 
 /** The result in the owner's words. inflow is absent when the readings do not support one. */
 export type TestAnswer = {
@@ -78,7 +78,7 @@ function findFlowCaution(
   { pumpIntakeM = Infinity }: Well,
 ): string | undefined {
   const hasReachedIntake = readings.some(
-    ({ levelM, isExcluded }) => !isExcluded && pumpIntakeM - levelM <= MIN_SUBMERGENCE_M,
+    ({ levelM, isExcluded }) => !isExcluded && pumpIntakeM - levelM <= AIR_ENTRY_SUBMERGENCE_M,
   );
   if (hasReachedIntake) return INTAKE_TEXT;
   return isFlowEstimated ? ESTIMATED_FLOW_TEXT : undefined;

@@ -6,6 +6,7 @@ import {
 } from '@well/domain/pumping-test';
 import type { PumpingTest } from '@well/domain/records';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useDatabase } from '../../database/database-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { StackHeader } from '../../ui/header.tsx';
@@ -16,6 +17,8 @@ import { useCloseScreen } from '../../ui/use-close-screen.ts';
 import { useDeleteAction } from '../common/use-delete-action.ts';
 import { WriteErrorNotice } from '../common/write-error-notice.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
+import { FlowRow } from '../pumping-test/flow-row.tsx';
+import { FlowSheet } from '../pumping-test/flow-sheet.tsx';
 import type { WellLog } from '../wells/well-loader.tsx';
 import { AnswerCard } from './answer-card.tsx';
 import { DrawdownPlot } from './drawdown-plot.tsx';
@@ -30,6 +33,8 @@ export function PumpingTestResultScreen({ log, test }: { log: WellLog; test: Pum
     'Pumping test deleted',
     closeScreen,
   );
+  const [isFlowSheetOpen, setIsFlowSheetOpen] = useState(false);
+  const openFlowSheet = () => setIsFlowSheetOpen(true);
   const subtitle = `${formatter.formatDate(test.startedAt)} · ${log.well.name}`;
 
   return (
@@ -38,7 +43,10 @@ export function PumpingTestResultScreen({ log, test }: { log: WellLog; test: Pum
       footer={<Button label="Done" onPress={closeScreen} />}
     >
       <ScrollBody>
-        <AnswerCard answer={describeAnswer(test, log.well, formatter)} />
+        <AnswerCard
+          answer={describeAnswer(test, log.well, formatter)}
+          onCorrectFlow={openFlowSheet}
+        />
         {test.readings.length > 0 && (
           <>
             <DrawdownPlot test={test} />
@@ -49,6 +57,7 @@ export function PumpingTestResultScreen({ log, test }: { log: WellLog; test: Pum
         )}
         <Section title="Conditions and assumptions">
           <FigureList figures={listTestConditions(test, formatter)} />
+          <FlowRow test={test} onPress={openFlowSheet} />
           {TEST_ASSUMPTIONS.map((text) => (
             <Text key={text} variant="caption" color="textMuted">
               {text}
@@ -65,6 +74,7 @@ export function PumpingTestResultScreen({ log, test }: { log: WellLog; test: Pum
           onPress={() => deleteAction.startAction(test.id)}
         />
       </ScrollBody>
+      {isFlowSheetOpen && <FlowSheet test={test} onDismiss={() => setIsFlowSheetOpen(false)} />}
     </Screen>
   );
 }

@@ -97,7 +97,7 @@ export function ReadingList({ test }: { test: PumpingTest }) {
       ))}
       {selectedReading && (
         <ReadingSheet
-          testId={test.id}
+          test={test}
           reading={selectedReading}
           onDismiss={() => setSelectedReading(undefined)}
         />

@@ -1,5 +1,5 @@
 import { correctReading, formatReading, type PhaseReading } from '@well/domain/pumping-test';
-import { LIMITS } from '@well/domain/records';
+import { LIMITS, type PumpingTest } from '@well/domain/records';
 import { useForm } from 'react-hook-form';
 import { useDatabase } from '../../database/database-context.ts';
 import { Sheet } from '../../ui/sheet.tsx';
@@ -9,12 +9,13 @@ import { FormNumberField } from '../forms/form-number-field.tsx';
 import type { NumberValue } from '../forms/form-values.ts';
 import { SaveFooter } from '../forms/save-footer.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
+import { correctTest } from '../pumping-test/log-entries.ts';
 
 type ReadingFormValues = { levelM: NumberValue; isExcluded: boolean };
 
-type ReadingSheetProps = { testId: string; reading: PhaseReading; onDismiss: () => void };
+type ReadingSheetProps = { test: PumpingTest; reading: PhaseReading; onDismiss: () => void };
 
-export function ReadingSheet({ testId, reading, onDismiss }: ReadingSheetProps) {
+export function ReadingSheet({ test, reading, onDismiss }: ReadingSheetProps) {
   const database = useDatabase();
   const { phase, time } = formatReading(reading, useFormatter());
   const { control, handleSubmit } = useForm<ReadingFormValues>({
@@ -22,7 +23,7 @@ export function ReadingSheet({ testId, reading, onDismiss }: ReadingSheetProps) 
   });
   const saveAction = useAsyncAction(async ({ levelM, isExcluded }: ReadingFormValues) => {
     const correction = { levelM: levelM ?? reading.levelM, isExcluded };
-    await database.pumpingTests.update(testId, ({ readings }) => ({
+    await correctTest(database, test, ({ readings }) => ({
       readings: correctReading(readings, reading, correction),
     }));
     onDismiss();

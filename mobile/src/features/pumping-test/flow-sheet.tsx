@@ -1,33 +1,44 @@
+import type { PumpingTest } from '@well/domain/records';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../ui/button.tsx';
+import { useDatabase } from '../../database/database-context.ts';
 import { Sheet } from '../../ui/sheet.tsx';
+import { useAsyncAction } from '../common/use-async-action.ts';
 import { FormNumberField } from '../forms/form-number-field.tsx';
 import type { NumberValue } from '../forms/form-values.ts';
+import { SaveFooter } from '../forms/save-footer.tsx';
 import { USER_EDIT_OPTIONS } from '../forms/user-edit-options.ts';
 import { FlowCalculator } from '../yield-calculator/flow-calculator.tsx';
 import { FLOW_FIELD_PROPS } from './field-props.ts';
-import type { TestSession } from './use-test-session.ts';
+import { correctTest } from './log-entries.ts';
 
-type FlowSheetProps = { session: TestSession; onDismiss: () => void };
+type FlowSheetProps = { test: PumpingTest; onDismiss: () => void };
 
-export function FlowSheet({ session: { test, writer }, onDismiss }: FlowSheetProps) {
+export function FlowSheet({ test, onDismiss }: FlowSheetProps) {
+  const database = useDatabase();
   const { control, handleSubmit, setValue } = useForm<{ flowM3h: NumberValue }>({
     defaultValues: { flowM3h: test.flowM3h },
   });
+  const saveAction = useAsyncAction(async (flowM3h: number) => {
+    await correctTest(database, test, () => ({ flowM3h, isFlowEstimated: false }));
+    onDismiss();
+  });
   const submitForm = handleSubmit(({ flowM3h }) => {
     if (flowM3h === null) throw new TypeError('flowM3h is required');
-    writer.updateTest({ flowM3h, isFlowEstimated: false });
-    onDismiss();
+    saveAction.startAction(flowM3h);
   });
   return (
     <Sheet title="Check the flow" onDismiss={onDismiss}>
       <FormNumberField
         control={control}
         {...FLOW_FIELD_PROPS}
-        hint="It applies to the whole test, so keep the flow steady."
+        hint={
+          test.isFinished
+            ? 'The result and the yield in the log change with it.'
+            : 'It applies to the whole test, so keep the flow steady.'
+        }
       />
       <FlowCalculator onCalculated={(flowM3h) => setValue('flowM3h', flowM3h, USER_EDIT_OPTIONS)} />
-      <Button label="Use this flow" onPress={() => void submitForm()} />
+      <SaveFooter label="Use this flow" action={saveAction} onPress={() => void submitForm()} />
     </Sheet>
   );
 }

@@ -15,6 +15,15 @@ export function IntakeNotice({ session: { well, elapsedS }, warning }: IntakeNot
       />
     );
   }
+  if (warning.type === 'unconfirmed') {
+    return (
+      <Notice
+        tone="warning"
+        title={`Water may be near ${limitName}`}
+        message="Check with a tape now, or stop the pump."
+      />
+    );
+  }
   const remainingMin = Math.floor((warning.arrivalS - elapsedS) / 60);
   const timeText = remainingMin < 1 ? 'at any moment' : `in about ${remainingMin}\u00A0min`;
   return (

@@ -8,7 +8,6 @@ import { Column } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen, ScrollBody } from '../../ui/screen.tsx';
 import { SPACING } from '../../ui/theme/metrics.ts';
-import { useDiscardGuard } from '../forms/use-discard-guard.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { DrawdownPlot } from '../pumping-test-result/drawdown-plot.tsx';
 import { ReadingList } from '../pumping-test-result/reading-list.tsx';
@@ -24,15 +23,10 @@ import { SessionFooter } from './session-footer.tsx';
 import { StatusPanel } from './status-panel.tsx';
 import { StopTimeSheet } from './stop-time-sheet.tsx';
 import { TestHelpButton } from './test-help-button.tsx';
+import { useExitGuard } from './use-exit-guard.tsx';
 import { useHapticAlert } from './use-haptic-alert.ts';
 import { useTapeForm } from './use-tape-form.tsx';
 import { useTestSession } from './use-test-session.ts';
-
-const DISCARD_TEXTS = {
-  title: 'Discard unsaved readings?',
-  message: 'The latest changes to this test have not been saved. The earlier readings are safe.',
-  cancelLabel: 'Stay in the test',
-};
 
 export function RunningTestScreen({ well, storedTest }: { well: Well; storedTest: PumpingTest }) {
   const formatter = useFormatter();
@@ -40,10 +34,10 @@ export function RunningTestScreen({ well, storedTest }: { well: Well; storedTest
   const { test, elapsedS, isPumping, intakeWarning, writer } = session;
   const tapeForm = useTapeForm(session);
   const [sheet, setSheet] = useState<'flow' | 'stopTime' | 'finish'>();
-  const { discardSheet } = useDiscardGuard(
-    writer.hasPendingChanges || (session.isTapeDue && tapeForm.isDirty),
-    DISCARD_TEXTS,
-  );
+  const exitSheet = useExitGuard({
+    isPumping,
+    hasUnsavedChanges: writer.hasPendingChanges || (session.isTapeDue && tapeForm.isDirty),
+  });
 
   const isDurationReached = isPumping && elapsedS >= test.plannedDurationS;
   const needsAttention =
@@ -106,7 +100,7 @@ export function RunningTestScreen({ well, storedTest }: { well: Well; storedTest
         <MethodCard session={session} />
         <ReadingList test={test} />
       </ScrollBody>
-      {sheet === 'flow' && <FlowSheet session={session} onDismiss={closeSheet} />}
+      {sheet === 'flow' && <FlowSheet test={test} onDismiss={closeSheet} />}
       {sheet === 'stopTime' && <StopTimeSheet session={session} onDismiss={closeSheet} />}
       {sheet === 'finish' && (
         <ConfirmationSheet
@@ -119,7 +113,7 @@ export function RunningTestScreen({ well, storedTest }: { well: Well; storedTest
         />
       )}
       {tapeForm.promptSheet}
-      {discardSheet}
+      {exitSheet}
     </Screen>
   );
 }

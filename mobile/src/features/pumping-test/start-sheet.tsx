@@ -33,7 +33,7 @@ export function StartSheet({ well, draft, onCancel }: StartSheetProps) {
   return (
     <ConfirmationSheet
       title="Switch the pump on"
-      message={`${PREPARATION_TEXTS[draft.method]} Tap below at the moment the pump starts. Then keep the test open: the first reading follows in 30 seconds.`}
+      message={`${PREPARATION_TEXTS[draft.method]} Tap below at the moment the pump starts. The first reading follows in 30 seconds. Readings and warnings pause if you lock the phone or leave the test.`}
       confirmLabel="Pump is on: start"
       cancelLabel="Not yet"
       isBusy={startAction.isPending}

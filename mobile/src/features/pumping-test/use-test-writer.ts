@@ -1,11 +1,10 @@
 import { getRecoveryStatus, insertReading } from '@well/domain/pumping-schedule';
-import type { PumpingTest, RecordContent, TestReading, Well } from '@well/domain/records';
+import type { PumpingTest, TestReading, Well } from '@well/domain/records';
 import { useMemo, useState } from 'react';
 import { useDatabase } from '../../database/database-context.ts';
-import { finishTest, logStaticLevel } from './log-entries.ts';
+import { finishTest, logStaticLevel, type TestFields } from './log-entries.ts';
 import { useRetriedWrite } from './use-retried-write.ts';
 
-type TestFields = Partial<RecordContent<PumpingTest>>;
 /** Must be idempotent, since it can be applied to a record that already contains it. */
 type TestChange = (test: PumpingTest) => TestFields;
 
