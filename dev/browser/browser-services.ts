@@ -8,6 +8,7 @@ import { createFakeAds } from '../fakes/fake-ads.tsx';
 import { createFakeAudio } from '../fakes/fake-audio.ts';
 import { createFakeLocation } from '../fakes/fake-location.ts';
 import { createFakeNetwork } from '../fakes/fake-network.ts';
+import { createFakeNotifications } from '../fakes/fake-notifications.ts';
 import { createFakePurchases } from '../fakes/fake-purchases.ts';
 import { createFakeIdTokenRequester, injectOfflineFailures } from '../fakes/fake-sign-in.ts';
 import { persistStoreAccount } from '../fakes/persist-store-account.ts';
@@ -41,6 +42,7 @@ export function createBrowserServices(controls: DevControls): Services {
     audio: createFakeAudio(controls),
     location: createFakeLocation(controls),
     network: createFakeNetwork(controls),
+    notifications: createFakeNotifications(controls),
     server: injectOfflineFailures(
       createServerConnection(`http://${location.hostname}:3000`),
       controls,
@@ -63,18 +65,22 @@ export function createBrowserServices(controls: DevControls): Services {
     saveFile: (file) => printOrDownloadFile(file).then(() => true),
     pickFile,
     openSystemSettings: () => {
-      if (window.confirm('System settings: allow the microphone, location and camera?')) {
+      if (
+        window.confirm('System settings: allow the microphone, location, camera and notifications?')
+      ) {
         controls.setState({
           microphonePermission: 'granted',
           locationPermission: 'granted',
           cameraPermission: 'granted',
+          notificationPermission: 'granted',
         });
         // AppState reports this event as the return from the settings app.
         document.dispatchEvent(new Event('visibilitychange'));
       }
       return Promise.resolve();
     },
-    // A desktop has no vibration motor, and its screen stays on during a measurement.
+    // A desktop has no splash screen or vibration motor, and its screen stays on.
+    hideSplashScreen: () => undefined,
     playHaptic: () => undefined,
     acquireWakeLock: () => () => undefined,
     logError: (error) => console.warn(error),

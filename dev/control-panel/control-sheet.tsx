@@ -12,6 +12,7 @@ import { Sheet } from '../../mobile/src/ui/sheet.tsx';
 import type { DevControls } from '../fakes/dev-controls.ts';
 import { DEV_USERS } from '../fakes/dev-users.ts';
 import { loadSampleWells } from '../sample-data/load-sample-wells.ts';
+import { RenderErrorButton } from './render-error-button.tsx';
 import { SensorControls } from './sensor-controls.tsx';
 import { StoreControls } from './store-controls.tsx';
 
@@ -83,14 +84,11 @@ export function ControlSheet({ controls, hasDeviceSensors, onDismiss }: ControlS
           />
         )}
         {state.sensorSource === 'simulated' && (
-          <SensorControls
-            state={state}
-            hasDeviceCamera={hasDeviceSensors}
-            onChange={controls.setState}
-          />
+          <SensorControls state={state} isPhone={hasDeviceSensors} onChange={controls.setState} />
         )}
       </Column>
       <StoreControls state={state} onChange={controls.setState} />
+      <RenderErrorButton />
     </Sheet>
   );
 }

@@ -29,11 +29,11 @@ const GPS_OPTIONS = [
 
 type SensorControlsProps = {
   state: DevState;
-  hasDeviceCamera: boolean;
+  isPhone: boolean;
   onChange: (changes: Partial<DevState>) => void;
 };
 
-export function SensorControls({ state, hasDeviceCamera, onChange }: SensorControlsProps) {
+export function SensorControls({ state, isPhone, onChange }: SensorControlsProps) {
   const { totalDepthM, airTempC } = SCENARIOS[state.scenarioName];
   const scenarioHint = `Measure it as a well of ${totalDepthM} m with air at ${airTempC} °C.`;
 
@@ -68,10 +68,12 @@ export function SensorControls({ state, hasDeviceCamera, onChange }: SensorContr
       {renderChoice('locationPermission', 'Location permission', PERMISSION_OPTIONS)}
       {renderChoice('locationAnswer', 'Answer to the location request', ANSWER_OPTIONS)}
       {renderChoice('gpsResult', 'GPS result', GPS_OPTIONS)}
-      {!hasDeviceCamera && (
+      {!isPhone && (
         <>
           {renderChoice('cameraPermission', 'Camera permission', PERMISSION_OPTIONS)}
           {renderChoice('cameraAnswer', 'Answer to the camera request', ANSWER_OPTIONS)}
+          {renderChoice('notificationPermission', 'Notification permission', PERMISSION_OPTIONS)}
+          {renderChoice('notificationAnswer', 'Answer to the notification request', ANSWER_OPTIONS)}
         </>
       )}
     </Column>

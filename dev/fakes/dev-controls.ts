@@ -23,6 +23,8 @@ export type DevState = {
   gpsResult: 'fix' | 'failure' | 'pending';
   cameraPermission: PermissionState;
   cameraAnswer: PermissionAnswer;
+  notificationPermission: PermissionState;
+  notificationAnswer: PermissionAnswer;
   /** The user that Google sign-in returns; null cancels the sign-in. */
   signInSubject: string | null;
   /** What the store account holds. */
@@ -59,6 +61,8 @@ const DEFAULT_STATE: DevState = {
   gpsResult: 'fix',
   cameraPermission: 'undetermined',
   cameraAnswer: 'granted',
+  notificationPermission: 'undetermined',
+  notificationAnswer: 'granted',
   signInSubject: DEV_USERS[0].subject,
   storePurchase: null,
   purchaseOutcome: 'purchased',

@@ -3,7 +3,7 @@ import type { DevControls } from './dev-controls.ts';
 
 export function createFakePermission(
   controls: DevControls,
-  name: 'microphone' | 'location' | 'camera',
+  name: 'microphone' | 'location' | 'camera' | 'notification',
 ): Permission {
   const stateKey = `${name}Permission` as const;
   const getState = () => Promise.resolve(controls.getState()[stateKey]);

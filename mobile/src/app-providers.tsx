@@ -4,6 +4,7 @@ import { AdConsentProvider } from './features/ads/ad-consent-provider.tsx';
 import { AppFrame } from './features/startup/app-frame.tsx';
 import { PreferencesProvider } from './features/preferences/preferences-provider.tsx';
 import { EntitlementProvider } from './features/purchases/entitlement-provider.tsx';
+import { RootErrorBoundary } from './features/startup/root-error-boundary.tsx';
 import { ServicesContext } from './platform/services-context.ts';
 import type { Services } from './platform/services.ts';
 
@@ -11,13 +12,15 @@ export function AppProviders({ services, children }: { services: Services; child
   return (
     <ServicesContext value={services}>
       <AppFrame>
-        <AccountProvider>
-          <EntitlementProvider>
-            <AdConsentProvider>
-              <PreferencesProvider>{children}</PreferencesProvider>
-            </AdConsentProvider>
-          </EntitlementProvider>
-        </AccountProvider>
+        <RootErrorBoundary>
+          <AccountProvider>
+            <EntitlementProvider>
+              <AdConsentProvider>
+                <PreferencesProvider>{children}</PreferencesProvider>
+              </AdConsentProvider>
+            </EntitlementProvider>
+          </AccountProvider>
+        </RootErrorBoundary>
       </AppFrame>
     </ServicesContext>
   );

@@ -35,3 +35,24 @@ it('rejects a logo that is not an image data URI', async () => {
 
   await expect(update).rejects.toThrow('must be a base64 data URI');
 });
+
+it('replaces the reminder of one well and keeps the others', async () => {
+  await database.deviceSettings.setReminder('first-well', 'monthly');
+  await database.deviceSettings.setReminder('second-well', 'monthly');
+
+  await database.deviceSettings.setReminder('second-well', 'quarterly');
+
+  expect((await readSettings(database)).reminders).toEqual([
+    { wellId: 'first-well', interval: 'monthly' },
+    { wellId: 'second-well', interval: 'quarterly' },
+  ]);
+});
+
+it('adds the reminders of the guest to those of the account', async () => {
+  await (await context.openDatabase('owner')).deviceSettings.setReminder('account-well', 'monthly');
+  await (await context.openDatabase()).deviceSettings.setReminder('guest-well', 'quarterly');
+
+  const { reminders } = await readSettings(await context.openDatabase('owner'));
+
+  expect(reminders).toMatchObject([{ wellId: 'account-well' }, { wellId: 'guest-well' }]);
+});

@@ -78,7 +78,7 @@ export async function renderApp<Seeded = undefined>(options: RenderAppOptions<Se
   if (currentTime !== undefined) testContext.setCurrentTime(currentTime);
 
   const seeded = await seedDatabase(testContext, options);
-  const { services, controls, audio, sideEffects } = createTestServices(
+  const { services, controls, audio, notifications, sideEffects } = createTestServices(
     testContext.services,
     options,
   );
@@ -109,6 +109,7 @@ export async function renderApp<Seeded = undefined>(options: RenderAppOptions<Se
       interruptAudio: () => act(async () => controls.interruptAudio()),
     },
     isMicrophoneOpen: audio.isSessionOpen,
+    notifications,
     sideEffects,
     loggedErrors: testContext.loggedErrors,
     setCurrentTime: testContext.setCurrentTime,

@@ -4,6 +4,7 @@ import { createFakeAds } from '../../dev/fakes/fake-ads.tsx';
 import { createFakeAudio, type FakeAudioOptions } from '../../dev/fakes/fake-audio.ts';
 import { createFakeLocation } from '../../dev/fakes/fake-location.ts';
 import { createFakeNetwork } from '../../dev/fakes/fake-network.ts';
+import { createFakeNotifications } from '../../dev/fakes/fake-notifications.ts';
 import { createFakePermission } from '../../dev/fakes/fake-permission.ts';
 import { createFakePurchases } from '../../dev/fakes/fake-purchases.ts';
 import { createFakeIdTokenRequester, injectOfflineFailures } from '../../dev/fakes/fake-sign-in.ts';
@@ -45,6 +46,7 @@ type SideEffects = {
   adSdkCalls: string[];
   settingsOpenCount: number;
   activeWakeLockCount: number;
+  isSplashScreenVisible: boolean;
 };
 
 export function createTestServices(
@@ -53,6 +55,7 @@ export function createTestServices(
 ) {
   const controls = createDevControls(options.controls);
   const audio = createFakeAudio(controls, { bufferIntervalMs: 10, ...options.audio });
+  const notifications = createFakeNotifications(controls);
   const sideEffects: SideEffects = {
     sharedFiles: [],
     savedFiles: [],
@@ -60,6 +63,7 @@ export function createTestServices(
     adSdkCalls: [],
     settingsOpenCount: 0,
     activeWakeLockCount: 0,
+    isSplashScreenVisible: true,
   };
 
   const services: Services = {
@@ -69,6 +73,7 @@ export function createTestServices(
     audio,
     location: createFakeLocation(controls),
     network: createFakeNetwork(controls),
+    notifications,
     server: options.server && injectOfflineFailures(options.server, controls),
     secureStore: createMemorySecureStore(),
     requestGoogleIdToken: createFakeIdTokenRequester(controls),
@@ -95,6 +100,9 @@ export function createTestServices(
     async openSystemSettings() {
       sideEffects.settingsOpenCount += 1;
     },
+    hideSplashScreen() {
+      sideEffects.isSplashScreenVisible = false;
+    },
     playHaptic(kind) {
       sideEffects.haptics.push(kind);
     },
@@ -108,5 +116,5 @@ export function createTestServices(
     HtmlView: TestHtmlView,
     DateTimePicker: TestDateTimePicker,
   };
-  return { services, controls, audio, sideEffects };
+  return { services, controls, audio, notifications, sideEffects };
 }

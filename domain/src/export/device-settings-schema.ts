@@ -1,4 +1,9 @@
-import { object, string } from 'yup';
+import { array, object, string } from 'yup';
+
+const REMINDER_INTERVALS = ['monthly', 'quarterly'] as const;
+
+export type ReminderInterval = (typeof REMINDER_INTERVALS)[number];
+export type Reminder = { wellId: string; interval: ReminderInterval };
 
 const IMAGE_PREFIX_PATTERN = /^data:image\/(png|jpeg);base64,/;
 
@@ -7,7 +12,8 @@ function isImageDataUri(uri: string): boolean {
   return payload !== uri && !/[^A-Za-z0-9+/=]/.test(payload);
 }
 
-export const deviceSettingsSchema = object({
+/** The device settings that an archive holds. */
+export const archivedSettingsSchema = object({
   // The value becomes an image source in the report's HTML, which must load nothing remote.
   reportLogoDataUri: string().test(
     'imageDataUri',
@@ -17,3 +23,12 @@ export const deviceSettingsSchema = object({
 })
   .noUnknown()
   .strict();
+
+export const deviceSettingsSchema = archivedSettingsSchema.shape({
+  reminders: array(
+    object({
+      wellId: string().required(),
+      interval: string().oneOf(REMINDER_INTERVALS).required(),
+    }).noUnknown(),
+  ),
+});

@@ -9,7 +9,11 @@ export {
 } from './archive-format.ts';
 export { ARCHIVE_LIMITS } from './archive-limits.ts';
 export type { CsvOptions } from './csv-columns.ts';
-export * from './device-settings-schema.ts';
+export {
+  deviceSettingsSchema,
+  type Reminder,
+  type ReminderInterval,
+} from './device-settings-schema.ts';
 export { formatMeasurementsCsv, formatServiceEventsCsv } from './log-csv.ts';
 export * from './pumping-tests-csv.ts';
 export * from './read-archive.ts';

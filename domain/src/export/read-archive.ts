@@ -14,7 +14,7 @@ import {
   type ArchivedRecords,
   type ProgressListener,
 } from './archive-format.ts';
-import { deviceSettingsSchema } from './device-settings-schema.ts';
+import { archivedSettingsSchema } from './device-settings-schema.ts';
 import { readJsonEntry } from './read-json-entry.ts';
 import { readManifest } from './read-manifest.ts';
 import type { RandomAccessFile } from './zip-directory.ts';
@@ -53,7 +53,7 @@ export async function readArchive(
   const zip = await openZipReader(file);
   const { collections, photoFileIds } = await readManifest(zip);
   const { reportLogoDataUri } = await readJsonEntry(zip, DEVICE_SETTINGS_PATH, (json) =>
-    deviceSettingsSchema.validateSync(json),
+    archivedSettingsSchema.validateSync(json),
   );
   const stepCount = sum(collections, ({ pageCount }) => pageCount) + photoFileIds.length;
   let completedCount = 0;

@@ -1,4 +1,5 @@
-import { deviceSettingsSchema } from '@well/domain/export';
+import { deviceSettingsSchema, type ReminderInterval } from '@well/domain/export';
+import { unionBy } from 'es-toolkit';
 import type { RxDatabase } from 'rxdb';
 import { map, startWith, switchMap, type Observable } from 'rxjs';
 import { openDeviceSettingsStore } from './collections.ts';
@@ -13,6 +14,8 @@ export type DeviceSettingsRepository = {
   observe: () => Observable<DeviceSettings>;
   /** A key with the value undefined removes that setting; an absent key keeps it. */
   update: (changes: DeviceSettings) => Promise<void>;
+  /** An undefined interval removes the well's reminder. */
+  setReminder: (wellId: string, interval: ReminderInterval | undefined) => Promise<void>;
 };
 
 async function writeSettings(
@@ -37,18 +40,35 @@ export function createDeviceSettingsRepository({
       ),
     update: (changes) =>
       writeQueue.runTask(() => writeSettings(store, (stored) => ({ ...stored, ...changes }))),
+    setReminder: (wellId, interval) =>
+      writeQueue.runTask(() =>
+        writeSettings(store, (stored) => {
+          const reminders =
+            stored?.reminders?.filter((reminder) => reminder.wellId !== wellId) ?? [];
+          if (interval) reminders.push({ wellId, interval });
+          return { ...stored, reminders };
+        }),
+      ),
   };
 }
 
-/** A setting that the account already has wins. It is safe to repeat. */
+/** A setting that the account already has wins. Each well's reminder counts as one setting. */
+function mergeGuestSettings(guest: DeviceSettings, account: DeviceSettings = {}): DeviceSettings {
+  const settings = { ...guest, ...account };
+  if (guest.reminders && account.reminders) {
+    settings.reminders = unionBy(account.reminders, guest.reminders, ({ wellId }) => wellId);
+  }
+  return settings;
+}
+
+/** It is safe to repeat. */
 export async function moveGuestDeviceSettings(guestDatabase: RxDatabase, account: Replica) {
   const guestStore = await openDeviceSettingsStore(guestDatabase);
   const [guest] = await guestStore.findByIds([DOCUMENT_ID]);
   if (guest !== undefined) {
-    await writeSettings(account.stores.deviceSettings, (stored) => ({
-      ...guest.settings,
-      ...stored,
-    }));
+    await writeSettings(account.stores.deviceSettings, (stored) =>
+      mergeGuestSettings(guest.settings, stored),
+    );
     await guestStore.purgeDocuments([guest]);
   }
   await guestStore.close();

@@ -1,5 +1,5 @@
 import type { RxDatabase } from 'rxdb';
-import { connect, exhaustMap, merge, ReplaySubject, takeUntil } from 'rxjs';
+import { connect, exhaustMap, merge, ReplaySubject, share, takeUntil } from 'rxjs';
 import type { Services } from '../platform/services.ts';
 import { createDeviceSettingsRepository, moveGuestDeviceSettings } from './device-settings.ts';
 import { moveGuestData } from './guest-data.ts';
@@ -35,7 +35,8 @@ function createDatabase(
 ): Database {
   const { getCurrentTime, logError } = services;
   const { stores, writeQueue, summaryCache, photoFiles } = replica;
-  const summaryPolling = pollStaleSummaries(summaryCache, writeQueue, logError);
+  // Shared, so that two subscribers of the well list do not each refresh every stale summary.
+  const summaryPolling = pollStaleSummaries(summaryCache, writeQueue, logError).pipe(share());
   const context = { ...replica, wellStore: stores.wells };
   const photos = createWellRecordRepository(stores.photos, PHOTO_TYPE, context);
   const closeSignal = new ReplaySubject<void>(1);

@@ -1,3 +1,4 @@
+import type { Reminder } from '@well/domain/export';
 import type { RecordMetadata } from '@well/domain/records';
 import type { WellSummary } from '@well/domain/summary';
 import type { CollectionName } from '@well/domain/sync';
@@ -103,7 +104,7 @@ export const SYNC_PROGRESS_SCHEMA: DocumentSchema<SyncProgressDocument> = {
 };
 
 /** The settings that are never synced. */
-export type DeviceSettings = { reportLogoDataUri?: string };
+export type DeviceSettings = { reportLogoDataUri?: string; reminders?: Reminder[] };
 
 export type DeviceSettingsDocument = { id: string; settings: DeviceSettings };
 

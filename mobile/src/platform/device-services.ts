@@ -18,6 +18,7 @@ import { locationService } from './location.ts';
 import { logError } from './log-error.ts';
 import { createMapView } from './map/create-map-view.ts';
 import { createNetworkService } from './network.ts';
+import { createNotificationService } from './notifications.ts';
 import { pdfPrinter } from './pdf-printer.ts';
 import { createImageDataUri } from './photos/encode-image.ts';
 import { photoFileStore } from './photos/photo-file-store.ts';
@@ -26,6 +27,7 @@ import { createPurchaseService } from './purchases/purchase-service.ts';
 import { secureStore } from './secure-store.ts';
 import { createServerConnection } from './server-connection.ts';
 import type { Services } from './services.ts';
+import { retainSplashScreen } from './splash-screen.ts';
 import { openExpoSqliteDriver } from './sqlite-driver.ts';
 import { acquireWakeLock } from './wake-lock.ts';
 
@@ -40,6 +42,7 @@ export function createDeviceServices(): Services {
     audio: createAudioService(),
     location: locationService,
     network: createNetworkService(),
+    notifications: createNotificationService(),
     server: serverUrl ? createServerConnection(serverUrl) : undefined,
     secureStore,
     requestGoogleIdToken: createGoogleIdTokenRequester(),
@@ -53,6 +56,7 @@ export function createDeviceServices(): Services {
     saveFile,
     pickFile,
     openSystemSettings: () => Linking.openSettings(),
+    hideSplashScreen: retainSplashScreen(),
     playHaptic,
     acquireWakeLock,
     logError,

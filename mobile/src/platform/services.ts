@@ -53,6 +53,22 @@ export type NetworkService = {
   addListener: (onChange: () => void) => () => void;
 };
 
+export type LocalNotification = {
+  title: string;
+  body: string;
+  deliveryTime: Date;
+  /** Absent when the notification is about several wells. */
+  wellId?: string;
+};
+
+export type NotificationService = {
+  permission: Permission;
+  /** Replaces every pending notification, in call order. Without the permission it only cancels. */
+  replaceSchedule: (notifications: LocalNotification[]) => Promise<void>;
+  /** Also reports, once, the press that launched the app. Returns the function that removes it. */
+  addPressListener: (onPress: (wellId: string | undefined) => void) => () => void;
+};
+
 export type ServerConnection = {
   url: string;
   sendRequest: (url: string, init: RequestInit) => Promise<Response>;
@@ -116,6 +132,7 @@ export type Services = {
   audio: AudioService;
   location: LocationService;
   network: NetworkService;
+  notifications: NotificationService;
   /** Absent in a build without a server address, which works for a guest only. */
   server?: ServerConnection;
   secureStore: SecureStore;
@@ -134,6 +151,8 @@ export type Services = {
   /** Resolves to undefined when the user cancels. */
   pickFile: () => Promise<PickedFile | undefined>;
   openSystemSettings: () => Promise<void>;
+  /** The splash screen stays until the first call. */
+  hideSplashScreen: () => void;
   playHaptic: (kind: 'selection' | 'success' | 'error') => void;
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock: () => () => void;

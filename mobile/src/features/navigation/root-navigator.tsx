@@ -3,6 +3,9 @@ import { SnackbarProvider } from '../../ui/snackbar.tsx';
 import { useColors } from '../../ui/theme/use-colors.ts';
 import { usePhotoRecovery } from '../photos/use-photo-recovery.ts';
 import { usePreferences } from '../preferences/preferences-provider.tsx';
+import { useReminderNavigation } from '../reminders/use-reminder-navigation.ts';
+import { useReminderSchedule } from '../reminders/use-reminder-schedule.ts';
+import { useHideSplashScreen } from '../startup/use-hide-splash-screen.ts';
 
 function useStackOptions() {
   return { headerShown: false, contentStyle: { backgroundColor: useColors().background } };
@@ -11,6 +14,8 @@ function useStackOptions() {
 /** Shows only Welcome until the disclaimer is accepted, also for a deep link. */
 export function RootNavigator() {
   const isAccepted = usePreferences().settings.disclaimerAcceptedAt !== undefined;
+  useHideSplashScreen();
+  useReminderSchedule();
   return (
     <SnackbarProvider>
       <Stack screenOptions={{ ...useStackOptions(), animation: 'fade' }}>
@@ -27,5 +32,6 @@ export function RootNavigator() {
 
 export function MainNavigator() {
   usePhotoRecovery();
+  useReminderNavigation();
   return <Stack screenOptions={useStackOptions()} />;
 }
