@@ -8,9 +8,16 @@ const PRODUCTION_PATHS = [
 ];
 const MICROPHONE_ENTRY = { 'android:name': 'android.permission.RECORD_AUDIO' };
 
-function buildNativeConfig({ infoPlist = {}, permissions = [MICROPHONE_ENTRY] }): NativeConfig {
+function buildNativeConfig({
+  infoPlist = {},
+  entitlements = {},
+  permissions = [MICROPHONE_ENTRY],
+}): NativeConfig {
   return {
-    ios: { infoPlist: { NSMicrophoneUsageDescription: 'Measures the water level.', ...infoPlist } },
+    ios: {
+      infoPlist: { NSMicrophoneUsageDescription: 'Measures the water level.', ...infoPlist },
+      entitlements,
+    },
     android: {
       manifest: { manifest: { 'uses-permission': permissions.map((entry) => ({ $: entry })) } },
     },
@@ -46,6 +53,7 @@ describe('findConfigViolations', () => {
   it.each([
     ['NSMicrophoneUsageDescription', { infoPlist: { NSMicrophoneUsageDescription: undefined } }],
     ['UIBackgroundModes', { infoPlist: { UIBackgroundModes: ['audio'] } }],
+    ['aps-environment', { entitlements: { 'aps-environment': 'development' } }],
     ['RECORD_AUDIO', { permissions: [] }],
     ['RECORD_AUDIO', { permissions: [{ ...MICROPHONE_ENTRY, 'tools:node': 'remove' }] }],
     [

@@ -1,16 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
-import releaseConfig from '../../mobile/app.config.ts';
-
-const APPLICATION_ID = 'com.wellwaterdiagnostics.dev';
+import { createConfig } from '../../mobile/app.config.ts';
 
 // Its own id and scheme let the development build be installed beside the release.
 const config: ExpoConfig = {
-  ...releaseConfig,
+  ...createConfig('com.wellwaterdiagnostics.dev', '../../mobile/assets'),
   name: 'Well Water Dev',
-  slug: `${releaseConfig.slug}-dev`,
+  slug: 'well-water-diagnostics-dev',
   scheme: 'wellwater-dev',
-  ios: { ...releaseConfig.ios, bundleIdentifier: APPLICATION_ID },
-  android: { ...releaseConfig.android, package: APPLICATION_ID },
 };
 
 export default config;
