@@ -347,6 +347,20 @@ describe('leaving the screen', () => {
     expect(await screen.findByText(/not saved and will be lost/)).toBeOnTheScreen();
   });
 
+  it('needs no confirmation once the test has finished', async () => {
+    await renderPumpingTest({ test: { pumpingDurationS: 1805 } });
+    await pressButton('Finish the test');
+    await pressButton('Finish now');
+
+    await pressButton('Done');
+
+    await waitFor(() =>
+      expect(
+        screen.queryByText('Conditions and assumptions', { includeHiddenElements: true }),
+      ).toBeNull(),
+    );
+  });
+
   it('releases the wake lock once confirmed', async () => {
     const context = await renderPumpingTest({ test: {} });
     await pressButton('Close');
