@@ -216,6 +216,15 @@ describe('the backup schedule', () => {
     expect(await listBackupNames(storage.backupDirectory)).toHaveLength(expectedCount);
   });
 
+  it('continues after a backup that a wrong clock dated in the future', async () => {
+    const { storage } = await createBackupContext();
+    await createBackup(storage, new Date(Date.now() + 365 * DAY_MS));
+
+    await createBackupIfDue(storage, new Date(Date.now() + DAY_MS));
+
+    expect(await listBackupNames(storage.backupDirectory)).toHaveLength(3);
+  });
+
   it('keeps a backup for 28 days', async () => {
     const { storage, backupName } = await createBackupContext();
 

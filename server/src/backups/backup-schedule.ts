@@ -10,8 +10,11 @@ const BACKUP_RETENTION_MS = 29 * 86_400_000;
 
 export async function createBackupIfDue(storage: StorageConfig, now: Date): Promise<void> {
   const cutoffName = formatBackupName(now.getTime() - BACKUP_INTERVAL_MS);
+  const currentName = formatBackupName(now.getTime());
   const names = await listBackupNames(storage.backupDirectory);
-  if (names.every((name) => name <= cutoffName)) await createBackup(storage, now);
+  // A backup that a wrong clock dated in the future must not suspend the schedule until that date.
+  const hasRecentBackup = names.some((name) => name > cutoffName && name <= currentName);
+  if (!hasRecentBackup) await createBackup(storage, now);
 }
 
 export async function deleteExpiredBackups(backupDirectory: string, now: Date): Promise<void> {
