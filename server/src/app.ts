@@ -4,7 +4,7 @@ import { HTTPException } from 'hono/http-exception';
 import { secureHeaders } from 'hono/secure-headers';
 import { createAccountRoutes } from './accounts/routes.ts';
 import { createAuthRoutes } from './auth/routes.ts';
-import { createDeletionPageRoutes } from './deletion-page/routes.ts';
+import { createDeletionPageRoutes, DELETION_PAGE_PATH } from './deletion-page/routes.ts';
 import { createHealthRoutes } from './health/routes.ts';
 import { logRequests } from './http/log-requests.ts';
 import { DEFAULT_RATE_LIMITS, limitRate, type RateLimits } from './http/rate-limit.ts';
@@ -55,8 +55,13 @@ export function createApp(
   app.route('/auth', createAuthRoutes(services));
   app.route('/account', createAccountRoutes(services));
   app.route(
-    '/account/delete',
-    createDeletionPageRoutes(services, rateLimits.deletionPage, trustedProxyCount),
+    DELETION_PAGE_PATH,
+    createDeletionPageRoutes(
+      services,
+      rateLimits.deletionPage,
+      trustedProxyCount,
+      baseMapOptions.publicUrl,
+    ),
   );
   app.route('/sync', createSyncRoutes(services));
   app.route('/photos', createPhotoRoutes(services));

@@ -109,6 +109,21 @@ describe('the deletion page', () => {
     }
   });
 
+  it.each([
+    [undefined, '/account/delete'],
+    ['https://example.com', '/account/delete'],
+    ['https://example.com/api/', '/api/account/delete'],
+  ])('with publicUrl %s, links and posts below %s', async (publicUrl, expectedPath) => {
+    const server = await startServer({ publicUrl });
+
+    const emailPage = await (await server.app.request('/account/delete')).text();
+    const codePage = await (await submitEmail(server, EMAIL)).text();
+
+    expect(emailPage).toContain(`action="${expectedPath}"`);
+    expect(codePage).toContain(`action="${expectedPath}/confirm"`);
+    expect(codePage).toContain(`href="${expectedPath}"`);
+  });
+
   it('explains a throttled request', async () => {
     const server = await startServer({ rateLimits: { all: 10, auth: 10, deletionPage: 1 } });
     await submitEmail(server, EMAIL);

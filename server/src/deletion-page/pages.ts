@@ -37,14 +37,14 @@ function renderFieldError(message: string): Html {
   return html`<p id="error" class="error" role="alert">${message}</p>`;
 }
 
-export function renderEmailPage({ email = '', hasError = false } = {}): Html {
+export function renderEmailPage(pagePath: string, { email = '', hasError = false } = {}): Html {
   return renderLayout(
     'Delete your account',
     html`<p>
         This deletes your account with all its wells, measurements and photos. We first email you a
         code to check that it is you.
       </p>
-      <form method="post" action="/account/delete">
+      <form method="post" action="${pagePath}">
         <label for="email">Email address of your Google account</label>
         <input
           id="email"
@@ -66,7 +66,7 @@ export function renderEmailPage({ email = '', hasError = false } = {}): Html {
   );
 }
 
-export function renderCodePage(email: string, { hasError = false } = {}): Html {
+export function renderCodePage(pagePath: string, email: string, { hasError = false } = {}): Html {
   const errorMessage = `That code is wrong or has expired. After ${MAX_ATTEMPTS_PER_CODE} tries you need a new one.`;
   return renderLayout(
     'Check your email',
@@ -74,7 +74,7 @@ export function renderCodePage(email: string, { hasError = false } = {}): Html {
         If <strong>${email}</strong> has an account, a code is on its way. It works for
         ${CODE_LIFETIME_MINUTES} minutes.
       </p>
-      <form method="post" action="/account/delete/confirm">
+      <form method="post" action="${pagePath}/confirm">
         <input type="hidden" name="email" value="${email}" />
         <label for="code">${CODE_DIGIT_COUNT}-digit code</label>
         <input
@@ -93,7 +93,7 @@ export function renderCodePage(email: string, { hasError = false } = {}): Html {
       <p class="note">
         No email? Look in your spam folder. We send up to ${MAX_CODES_PER_DAY} codes a day.
       </p>
-      <a href="/account/delete">Ask for a new code</a>`,
+      <a href="${pagePath}">Ask for a new code</a>`,
   );
 }
 
@@ -110,10 +110,10 @@ export function renderDeletedPage(): Html {
   );
 }
 
-export function renderRetryPage(title: string): Html {
+export function renderRetryPage(pagePath: string, title: string): Html {
   return renderLayout(
     title,
     html`<p>Wait a minute, then try again.</p>
-      <a href="/account/delete">Back to the start</a>`,
+      <a href="${pagePath}">Back to the start</a>`,
   );
 }
