@@ -4,6 +4,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState } from 'react';
 import { Card } from '../../ui/card.tsx';
 import { LinkRow } from '../../ui/list-row.tsx';
+import { SPACING } from '../../ui/theme/metrics.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import type { WellLog } from '../wells/well-loader.tsx';
 import { ReminderSheet } from './reminder-sheet.tsx';
@@ -23,7 +24,7 @@ export function ReminderCard({ log }: { log: WellLog }) {
   const reminder = useWellReminder(log);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <Card isList>
+    <Card isList style={{ marginTop: SPACING.md }}>
       <LinkRow
         icon={reminder.needsPermission ? BellOff : Bell}
         tone={reminder.needsPermission ? 'watch' : undefined}

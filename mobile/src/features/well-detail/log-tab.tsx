@@ -9,6 +9,7 @@ import { MessageState } from '../../ui/message-state.tsx';
 import type { Option } from '../../ui/segmented-control.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/metrics.ts';
+import { ReminderCard } from '../reminders/reminder-card.tsx';
 import type { WellLog } from '../wells/well-loader.tsx';
 import { AddEntryButton } from './add-entry-button.tsx';
 import { listLogEntries, type LogEntry } from './log-entries.ts';
@@ -53,6 +54,7 @@ export function LogTab({ log, overview }: { log: WellLog; overview: ReactNode })
       ListHeaderComponent={
         <Column style={{ paddingBottom: SPACING.xs }}>
           {overview}
+          <ReminderCard log={log} />
           <Row justify="space-between" style={{ marginTop: SPACING.xs, marginBottom: -SPACING.sm }}>
             <Text role="heading" variant="subheading">
               History
