@@ -1,43 +1,18 @@
-import { number, object, string, type AnyObjectSchema } from 'yup';
-import type { StoreConfig } from './purchases/load-verifiers.ts';
+import { object } from 'yup';
+import {
+  appStoreSchema,
+  googlePlaySchema,
+  isStoreConfigured,
+  parseStoreEnvironment,
+  type StoreConfig,
+} from './purchases/store-environment.ts';
+import { defineInteger, defineOptionalText, defineText } from './variable-schemas.ts';
 
 const MIN_SECRET_LENGTH = 32;
-
-function defineText(description: string) {
-  return string().trim().required(`\${path} is missing: set it to ${description}`);
-}
-
-function defineInteger(min: number, max: number) {
-  const message = `\${path} must be an integer from ${min} to ${max}, received "\${originalValue}"`;
-  return number().typeError(message).integer(message).min(min, message).max(max, message);
-}
 
 function isSmtpUrl(text: string): boolean {
   return /^smtps?:\/\/[^/]/.test(text) && URL.canParse(text);
 }
-
-function defineOptionalText() {
-  return string().transform((text: string) => text.trim() || undefined);
-}
-
-function defineIdentifier(description: string, pattern: RegExp) {
-  const message = `\${path} must be ${description}`;
-  return defineText(description).matches(pattern, { message, excludeEmptyString: true });
-}
-
-const googlePlaySchema = object({
-  GOOGLE_PLAY_PACKAGE_NAME: defineIdentifier("the app's package name", /^\w+(\.\w+)+$/),
-  GOOGLE_PLAY_KEY_PATH: defineText("the path of a service account's JSON key"),
-});
-
-const appStoreSchema = object({
-  APP_STORE_BUNDLE_ID: defineIdentifier("the app's bundle id", /^[\w-]+(\.[\w-]+)+$/),
-  APP_STORE_APP_ID: defineIdentifier("the app's numeric Apple ID", /^\d+$/),
-  APP_STORE_ISSUER_ID: defineIdentifier("the key's issuer UUID", /^[\da-f-]{36}$/i),
-  APP_STORE_KEY_ID: defineIdentifier("the key's alphanumeric id", /^[A-Z\d]+$/),
-  APP_STORE_KEY_PATH: defineText('the path of an In-App Purchase key'),
-  APP_STORE_ROOT_CERTIFICATE_PATH: defineText("the path of Apple's root certificate"),
-});
 
 const storageSchema = object({
   DATA_DIRECTORY: defineText('the directory for the SQLite file and the photos'),
@@ -87,33 +62,6 @@ type ProductionConfig = ServerConfig &
     mailFrom: string;
   };
 
-/** A store is optional, but setting one of its variables requires all of them. */
-function isStoreConfigured(schema: AnyObjectSchema, environment: NodeJS.ProcessEnv): boolean {
-  return Object.keys(schema.fields).some((name) => environment[name]?.trim());
-}
-
-function parseGooglePlayEnvironment(environment: NodeJS.ProcessEnv): StoreConfig['googlePlay'] {
-  if (!isStoreConfigured(googlePlaySchema, environment)) return undefined;
-  const variables = googlePlaySchema.validateSync({ ...environment });
-  return {
-    packageName: variables.GOOGLE_PLAY_PACKAGE_NAME,
-    keyPath: variables.GOOGLE_PLAY_KEY_PATH,
-  };
-}
-
-function parseAppStoreEnvironment(environment: NodeJS.ProcessEnv): StoreConfig['appStore'] {
-  if (!isStoreConfigured(appStoreSchema, environment)) return undefined;
-  const variables = appStoreSchema.validateSync({ ...environment });
-  return {
-    bundleId: variables.APP_STORE_BUNDLE_ID,
-    appAppleId: Number(variables.APP_STORE_APP_ID),
-    issuerId: variables.APP_STORE_ISSUER_ID,
-    keyId: variables.APP_STORE_KEY_ID,
-    keyPath: variables.APP_STORE_KEY_PATH,
-    rootCertificatePath: variables.APP_STORE_ROOT_CERTIFICATE_PATH,
-  };
-}
-
 /** Reads only the variables that a backup or a restore needs. */
 export function parseStorageEnvironment(environment: NodeJS.ProcessEnv): StorageConfig {
   const variables = storageSchema.validateSync({ ...environment }, { abortEarly: false });
@@ -137,7 +85,6 @@ export function parseEnvironment(environment: NodeJS.ProcessEnv): ProductionConf
     googleClientIds: variables.GOOGLE_CLIENT_IDS.split(',').map((clientId) => clientId.trim()),
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
-    googlePlay: parseGooglePlayEnvironment(environment),
-    appStore: parseAppStoreEnvironment(environment),
+    ...parseStoreEnvironment(environment),
   };
 }

@@ -7,6 +7,15 @@ import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 const ENTRY_PATH = join(import.meta.dirname, 'main.ts');
+const INVALID_ENVIRONMENT = {
+  PORT: 'http',
+  SESSION_SECRET: 'secret-value',
+  SMTP_URL: 'secret-value',
+};
+
+function runUntilExit(env: NodeJS.ProcessEnv) {
+  return spawnSync(process.execPath, [ENTRY_PATH], { env, encoding: 'utf8', timeout: 30_000 });
+}
 
 async function findFreePort(): Promise<number> {
   await using server = createServer().listen(0);
@@ -76,25 +85,24 @@ describe('the server process', () => {
     await exitEvent;
     await rm(dataDirectory, { recursive: true });
 
-    const { status, stdout } = spawnSync(process.execPath, [ENTRY_PATH], {
-      env,
-      encoding: 'utf8',
-      timeout: 30_000,
-    });
+    const { status, stdout } = runUntilExit(env);
 
     expect(status).toBe(1);
     expect(stdout).toContain('holds backups');
   });
 
-  it('exits with status 1 and names every invalid variable', () => {
-    const { status, stdout } = spawnSync(process.execPath, [ENTRY_PATH], {
-      env: { PORT: 'http', SESSION_SECRET: 'secret-value', SMTP_URL: 'secret-value' },
-      encoding: 'utf8',
-    });
+  it('refuses to start with invalid variables, naming each', () => {
+    const { status, stdout } = runUntilExit(INVALID_ENVIRONMENT);
 
     expect(status).toBe(1);
     expect(stdout).toContain('DATA_DIRECTORY is missing');
     expect(stdout).toContain('PORT must be an integer');
+  });
+
+  it('does not log the value of an invalid secret', () => {
+    const { stdout } = runUntilExit(INVALID_ENVIRONMENT);
+
+    expect(stdout).toContain('SESSION_SECRET must be');
     expect(stdout).not.toContain('secret-value');
   });
 });

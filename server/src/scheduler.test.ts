@@ -10,7 +10,15 @@ beforeEach(() => void vi.useFakeTimers({ now: new Date('2026-06-01T00:00:00Z') }
 afterEach(() => void vi.useRealTimers());
 
 describe('scheduleJob', () => {
-  it('runs at once, and again after a failure', async () => {
+  it('runs at once', async () => {
+    const run = vi.fn(() => Promise.resolve());
+
+    await scheduleEverySecond(run)[Symbol.asyncDispose]();
+
+    expect(run).toHaveBeenCalledOnce();
+  });
+
+  it('runs again after a failure', async () => {
     const run = vi.fn(() => Promise.reject(new Error('injected failure')));
     const job = scheduleEverySecond(run);
 

@@ -1,5 +1,6 @@
 import type { Database } from '../database/open-database.ts';
 import { truncateWal } from '../database/truncate-wal.ts';
+import { DAY_MS } from '../durations.ts';
 import { listDirectory } from '../file-system.ts';
 import { enqueueMail } from '../mail/outbox.ts';
 import { deleteUserPhotos } from '../photos/storage.ts';
@@ -7,7 +8,7 @@ import type { Services } from '../services.ts';
 import { appendToJournal, readJournal } from './deletion-journal.ts';
 import { createConfirmationMail } from './deletion-mails.ts';
 
-const CONFIRMATION_LIFETIME_MS = 3 * 86_400_000;
+const CONFIRMATION_LIFETIME_MS = 3 * DAY_MS;
 
 type DeletionServices = Pick<
   Services,

@@ -1,4 +1,5 @@
 import { createHmac, randomInt } from 'node:crypto';
+import { DAY_MS } from '../durations.ts';
 import { enqueueMail } from '../mail/outbox.ts';
 import type { Services } from '../services.ts';
 import { createCodeMail } from './deletion-mails.ts';
@@ -9,7 +10,6 @@ export const CODE_LIFETIME_MINUTES = 15;
 export const MAX_ATTEMPTS_PER_CODE = 5;
 export const MAX_CODES_PER_DAY = 5;
 const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * 60_000;
-const DAY_MS = 86_400_000;
 
 /** The hash is keyed, because a plain hash of a short code can be reversed by enumeration. */
 function hashCode({ sessionSecret }: Services, code: string): string {

@@ -1,9 +1,10 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import type { Database } from '../database/open-database.ts';
+import { DAY_MS } from '../durations.ts';
 import type { Services } from '../services.ts';
 
 /** Many owners measure a well once a year. Each rotation starts a new lifetime. */
-export const REFRESH_TOKEN_LIFETIME_MS = 400 * 86_400_000;
+export const REFRESH_TOKEN_LIFETIME_MS = 400 * DAY_MS;
 
 type TokenOrigin = { userId: string; sessionId: string; parentHash: string | null };
 

@@ -1,12 +1,13 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { DAY_MS } from '../durations.ts';
 import type { StorageConfig } from '../environment.ts';
 import { formatBackupName, listBackupNames, listTimestampedNames } from './backup-names.ts';
 import { createBackup } from './create-backup.ts';
 
-const BACKUP_INTERVAL_MS = 86_400_000;
+const BACKUP_INTERVAL_MS = DAY_MS;
 /** One day less than the 30 days within which a deleted account's data must be erased. */
-const BACKUP_RETENTION_MS = 29 * 86_400_000;
+const BACKUP_RETENTION_MS = 29 * DAY_MS;
 
 export async function createBackupIfDue(storage: StorageConfig, now: Date): Promise<void> {
   const cutoffName = formatBackupName(now.getTime() - BACKUP_INTERVAL_MS);

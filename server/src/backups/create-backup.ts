@@ -1,8 +1,9 @@
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { backup, DatabaseSync } from 'node:sqlite';
+import { backup } from 'node:sqlite';
 import { getJournalDirectory } from '../accounts/deletion-journal.ts';
 import { getDataPaths } from '../data-paths.ts';
+import { openReadOnlyConnection } from '../database/open-read-only-database.ts';
 import type { StorageConfig } from '../environment.ts';
 import { flushPath } from '../file-system.ts';
 import { formatBackupName, listBackupNames } from './backup-names.ts';
@@ -10,10 +11,9 @@ import { copyPhotos } from './copy-photos.ts';
 
 /** SQLite restarts a backup after a write between two steps, so one step copies every page. */
 const PAGES_PER_STEP = 2 ** 31 - 1;
-const BUSY_TIMEOUT_MS = 5000;
 
 async function copyDatabase(sourcePath: string, targetPath: string): Promise<void> {
-  using source = new DatabaseSync(sourcePath, { readOnly: true, timeout: BUSY_TIMEOUT_MS });
+  using source = openReadOnlyConnection(sourcePath);
   await backup(source, targetPath, { rate: PAGES_PER_STEP });
   await flushPath(targetPath);
 }

@@ -6,7 +6,10 @@ import type { Database } from './open-database.ts';
 /** The writer locks readers out briefly while it truncates the write-ahead log. */
 const BUSY_TIMEOUT_MS = 5000;
 
+export function openReadOnlyConnection(path: string): DatabaseSync {
+  return new DatabaseSync(path, { readOnly: true, timeout: BUSY_TIMEOUT_MS });
+}
+
 export function openReadOnlyDatabase(path: string): Database {
-  const connection = new DatabaseSync(path, { readOnly: true, timeout: BUSY_TIMEOUT_MS });
-  return new Kysely({ dialect: new NodeSqliteDialect(connection) });
+  return new Kysely({ dialect: new NodeSqliteDialect(openReadOnlyConnection(path)) });
 }

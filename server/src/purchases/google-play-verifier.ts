@@ -41,10 +41,10 @@ function getErrorReason(error: unknown): string | undefined {
 }
 
 /** Omits the SDK error's message and properties, since the request URL holds the purchase token. */
-function throwRedactedError(error: unknown): never {
+function createRedactedError(error: unknown): Error {
   const { code = 'none' } = error as SdkError;
   const reason = getErrorReason(error) ?? 'none';
-  throw new Error(`Google Play request failed with code ${code} and reason ${reason}`);
+  return new Error(`Google Play request failed with code ${code} and reason ${reason}`);
 }
 
 export function createGooglePlayVerifier(options: GooglePlayOptions): PurchaseVerifier {
@@ -57,15 +57,28 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): PurchaseVe
     retry: false,
   }).purchases;
 
-  async function fetchStatus(productId: string, token: string): Promise<PurchaseStatus> {
-    const response = await products
-      .get({ packageName, productId, token })
-      .catch((error: unknown) =>
-        REJECTION_REASONS.has(getErrorReason(error)) ? undefined : throwRedactedError(error),
-      );
-    if (!response) return 'rejected';
+  /** Returns undefined if Google Play rejects token. */
+  async function fetchPurchase(productId: string, token: string) {
+    try {
+      return (await products.get({ packageName, productId, token })).data;
+    } catch (error) {
+      if (REJECTION_REASONS.has(getErrorReason(error))) return undefined;
+      throw createRedactedError(error);
+    }
+  }
 
-    const purchase = response.data;
+  async function acknowledgePurchase(productId: string, token: string): Promise<void> {
+    try {
+      await products.acknowledge({ packageName, productId, token, requestBody: {} });
+    } catch (error) {
+      if (ACKNOWLEDGEMENT_CONFLICT_REASONS.has(getErrorReason(error))) return;
+      throw createRedactedError(error);
+    }
+  }
+
+  async function fetchStatus(productId: string, token: string): Promise<PurchaseStatus> {
+    const purchase = await fetchPurchase(productId, token);
+    if (purchase === undefined) return 'rejected';
     // productId is optional in the response.
     if (purchase.productId && purchase.productId !== productId) return 'rejected';
     const status = STATUS_BY_PURCHASE_STATE.get(purchase.purchaseState);
@@ -74,12 +87,7 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): PurchaseVe
     }
     // Google Play refunds a purchase that is not acknowledged within 3 days.
     if (status === 'active' && !purchase.acknowledgementState) {
-      await products
-        .acknowledge({ packageName, productId, token, requestBody: {} })
-        .catch((error: unknown) => {
-          if (!ACKNOWLEDGEMENT_CONFLICT_REASONS.has(getErrorReason(error)))
-            throwRedactedError(error);
-        });
+      await acknowledgePurchase(productId, token);
     }
     return status;
   }

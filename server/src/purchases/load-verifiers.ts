@@ -5,20 +5,8 @@ import { auth } from '@googleapis/androidpublisher';
 import { object, string } from 'yup';
 import { createAppStoreVerifier } from './app-store-verifier.ts';
 import { createGooglePlayVerifier } from './google-play-verifier.ts';
+import type { AppStoreConfig, GooglePlayConfig, StoreConfig } from './store-environment.ts';
 import { STORE_TIMEOUT_MS, type PurchaseVerifier, type PurchaseVerifiers } from './verifier.ts';
-
-type GooglePlayConfig = { packageName: string; keyPath: string };
-
-type AppStoreConfig = {
-  bundleId: string;
-  appAppleId: number;
-  issuerId: string;
-  keyId: string;
-  keyPath: string;
-  rootCertificatePath: string;
-};
-
-export type StoreConfig = { googlePlay?: GooglePlayConfig; appStore?: AppStoreConfig };
 
 const serviceAccountSchema = object({
   client_email: string().required(),

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
+import { DAY_MS } from '../durations.ts';
 import type { Services } from '../services.ts';
 import type { PurchaseTables } from './tables.ts';
 import { updatePurchase } from './update-purchase.ts';
 import { getVerifier } from './verifier.ts';
 
-const RECHECK_INTERVAL_MS = 86_400_000;
+const RECHECK_INTERVAL_MS = DAY_MS;
 /** Bounds the job's use of the stores' API quotas, which claims need too. */
 const MAX_PURCHASES_PER_RUN = 2000;
 
