@@ -48,8 +48,8 @@ function subtractNoise(amplitude: number, noiseAmplitude: number): number {
 
 function isSideLobe({ position, amplitude }: Peak, trace: Trace): boolean {
   const startIndex = Math.max(0, position - 2 * PULSE_RADIUS);
-  const surroundings = trace.full.subarray(startIndex, position + 2 * PULSE_RADIUS + 1);
-  return amplitude < MAX_SIDE_LOBE_RATIO * computeMaximum(surroundings);
+  const nearbyAmplitudes = trace.full.subarray(startIndex, position + 2 * PULSE_RADIUS + 1);
+  return amplitude < MAX_SIDE_LOBE_RATIO * computeMaximum(nearbyAmplitudes);
 }
 
 /** Returns the peaks that stand out from the noise, in order of depth. */

@@ -73,10 +73,10 @@ export function estimateFromChirps(
   const stackedTrace = stackTraces(validTraces);
   const classification = classifyEchoes(stackedTrace, plan);
   const plotData = createPlotData(stackedTrace, classification, plan);
-  const [reading, alternativeReading] = [classification.water, classification.alternative].map(
-    (echo) => echo && summarizeChirpLevels(measureChirpLevelsM(echo, traces, plan)),
-  );
-
+  const measureEcho = (echo: DetectedEcho | null) =>
+    echo && summarizeChirpLevels(measureChirpLevelsM(echo, traces, plan));
+  const reading = measureEcho(classification.water);
+  const alternativeReading = measureEcho(classification.alternative);
   if (!reading) {
     const reason = diagnoseFailure(stackedTrace, singleChirpLevelsM, inputRms);
     return { ...failure, reason, ...plotData };

@@ -12,7 +12,7 @@ export type TraceExtractor = {
   appendSamples: (samples: Float32Array) => void;
   /** One entry per processed chirp; null marks a chirp whose direct sound is missing. */
   getTraces: () => (Trace | null)[];
-  /** Returns the in-band level of the loudest processed chirp, as a fraction of full scale. */
+  /** Returns the highest in-band RMS of the processed chirps, as a fraction of full scale. */
   getInputRms: () => number;
 };
 

@@ -20,8 +20,9 @@ export function describeThreshold(
 ): string {
   const label = THRESHOLD_LABELS[severity];
   const valueText = formatter.formatQuantity(value, quantity);
-  if (baselineRatio !== undefined)
+  if (baselineRatio !== undefined) {
     return `${Math.round(baselineRatio * 100)} % of baseline: ${valueText}`;
+  }
   if (seasonAt === undefined) return `${label}: ${valueText}`;
   return `${label} in ${format(parseWallClockTime(seasonAt), 'MMMM')}: ${valueText}`;
 }

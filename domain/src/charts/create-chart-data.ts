@@ -2,10 +2,10 @@ import { min } from 'd3-array';
 import { evaluateDiagnostics, type DiagnosticInput } from '../diagnostics/index.ts';
 import {
   createTimelines,
+  listDynamicLevels,
   sortByTime,
   type LevelKind,
   type TimedValue,
-  type Timelines,
   type TimeRange,
 } from '../records/index.ts';
 import { listSpecificYields } from '../yield/index.ts';
@@ -20,14 +20,6 @@ function listEvents({ serviceEvents = [] }: DiagnosticInput): ChartEvent[] {
       .filter(({ deleted }) => !deleted)
       .map(({ kind, occurredAt }) => ({ kind, occurredAt, timeMs: Date.parse(occurredAt) })),
   );
-}
-
-/** Includes the dynamic levels that were entered as part of a yield test. */
-function listDynamicLevels(timelines: Timelines): TimedValue[] {
-  const testLevels = timelines.yield.flatMap(({ takenAt, timeMs, dynamicLevelM }) =>
-    dynamicLevelM === undefined ? [] : [{ takenAt, timeMs, value: dynamicLevelM }],
-  );
-  return sortByTime([...timelines.dynamic_level, ...testLevels]);
 }
 
 function resolveRange({ measurements, evaluatedAt }: DiagnosticInput, range: TimeRange): TimeRange {

@@ -1,4 +1,4 @@
-import { groups } from 'd3-array';
+import { bisector, groups } from 'd3-array';
 import { millisecondsInDay } from 'date-fns/constants';
 import { median } from 'simple-statistics';
 import {
@@ -16,6 +16,8 @@ export const BASELINE_COUNT = 3;
 
 /** The median static level of one local date. dayIndex counts days since 1970. */
 export type DailyLevel = { takenAt: string; dayIndex: number; levelM: number };
+
+export const dayBisector = bisector((level: DailyLevel) => level.dayIndex);
 
 /** The inputs that the rules share, limited to the time since the last reset. */
 export type RuleContext = {

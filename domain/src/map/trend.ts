@@ -1,13 +1,10 @@
-import { bisector } from 'd3-array';
 import { daysInYear } from 'date-fns/constants';
 import { median } from 'simple-statistics';
-import type { DailyLevel } from '../diagnostics/context.ts';
+import { dayBisector, type DailyLevel } from '../diagnostics/context.ts';
 
 /** Within this offset, a sinusoidal season changes the level by at most 18 % of its range. */
 const MAX_ANNIVERSARY_OFFSET_DAYS = 21;
 const MIN_PAIR_COUNT = 3;
-
-const dayBisector = bisector((level: DailyLevel) => level.dayIndex);
 
 /**
  * Returns the median slope between levels that are whole years apart, positive when deepening.

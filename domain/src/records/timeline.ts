@@ -43,12 +43,22 @@ export function createTimelines(
     const timeMs = Date.parse(takenAt);
     const value = kind === 'yield' ? flowM3h : valueM;
     if (value === undefined || timeMs < startMs || timeMs > endMs) continue;
-    if (kind === 'yield')
+    if (kind === 'yield') {
       timelines.yield.push({ takenAt, timeMs, value, dynamicLevelM: valueM, pumpRunMin });
-    else timelines[kind].push({ takenAt, timeMs, value });
+    } else timelines[kind].push({ takenAt, timeMs, value });
   }
   Object.values(timelines).forEach(sortByTime);
   return timelines;
+}
+
+/** Includes the dynamic levels that were entered as part of a yield test. */
+export function listDynamicLevels(
+  timelines: Pick<Timelines, 'dynamic_level' | 'yield'>,
+): TimedValue[] {
+  const testLevels = timelines.yield.flatMap(({ takenAt, timeMs, dynamicLevelM }) =>
+    dynamicLevelM === undefined ? [] : [{ takenAt, timeMs, value: dynamicLevelM }],
+  );
+  return sortByTime([...timelines.dynamic_level, ...testLevels]);
 }
 
 const timeBisector = bisector((item: { timeMs: number }) => item.timeMs);

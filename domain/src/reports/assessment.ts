@@ -20,10 +20,15 @@ function getHeadline(diagnoses: Diagnoses): Omit<Status, 'text'> {
   const states = new Set(diagnoses.map(({ state }) => state));
   if (states.has('warning')) return { state: 'warning', title: 'This well needs attention' };
   if (states.has('watch')) return { state: 'watch', title: 'This well should be watched' };
-  const state = 'insufficient_data';
-  if (!states.has('ok')) return { state, title: 'Not enough data to assess this well' };
-  if (states.has(state)) return { state, title: 'This well is only partly assessed' };
-  if (diagnoses.some(hasOldInputs)) return { state, title: 'This well needs new measurements' };
+  if (!states.has('ok')) {
+    return { state: 'insufficient_data', title: 'Not enough data to assess this well' };
+  }
+  if (states.has('insufficient_data')) {
+    return { state: 'insufficient_data', title: 'This well is only partly assessed' };
+  }
+  if (diagnoses.some(hasOldInputs)) {
+    return { state: 'insufficient_data', title: 'This well needs new measurements' };
+  }
   return { state: 'ok', title: 'No check found a problem' };
 }
 

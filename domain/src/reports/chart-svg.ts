@@ -15,10 +15,9 @@ import {
   type SeriesKind,
 } from '../charts/index.ts';
 import type { Formatter } from '../units/index.ts';
+import { CHART_WIDTH, createLegendEntry, renderChartFrame } from './svg-frames.ts';
 import type { ReportColors } from './types.ts';
 
-/** The content width of an A4 page in CSS pixels. */
-export const CHART_WIDTH = 680;
 const MAX_MARKER_COUNT = 40;
 
 type ChartStyle = { colors: ReportColors; formatter: Formatter };
@@ -89,32 +88,29 @@ export function renderChartSvg(chart: Chart, { colors, formatter }: ChartStyle):
       renderMark(status, getX(timeMs), status === 'dry' ? bottom + upperMarkY : upperMarkY, colors),
     ),
   ];
-  return `<svg viewBox="0 0 ${width} ${height}" font-size="10.5" fill="${colors.textMuted}">${elements.join('')}</svg>`;
+  return renderChartFrame(elements, height, colors);
 }
 
 export function createChartLegend(chart: Chart, { colors, formatter }: ChartStyle) {
   const { quantity } = CHART_DEFINITIONS[chart.kind];
   const linePath = 'M-12 0H12';
-  function createEntry(symbol: string, text: string) {
-    return { svg: `<svg viewBox="-12 -6 24 12">${symbol}</svg>`, text };
-  }
   return [
     ...chart.series
       .filter(({ points }) => points.length > 0)
       .map(({ kind }) =>
-        createEntry(
+        createLegendEntry(
           renderLine(kind, linePath, colors) + renderMarker(kind, 0, 0, colors),
           SERIES_STYLES[kind].label,
         ),
       ),
     ...chart.thresholds.map((threshold) =>
-      createEntry(
+      createLegendEntry(
         renderThreshold(threshold, linePath, colors),
         describeThreshold(threshold, quantity, formatter),
       ),
     ),
     ...listMarkNotes(chart, formatter).map(({ markKind, text }) =>
-      createEntry(renderMark(markKind, 0, 0, colors), text),
+      createLegendEntry(renderMark(markKind, 0, 0, colors), text),
     ),
   ];
 }

@@ -7,8 +7,8 @@ import {
   type PlotLayer,
 } from '../pumping-test/index.ts';
 import type { PumpingTest } from '../records/index.ts';
-import { CHART_WIDTH } from './chart-svg.ts';
 import type { ReportContext } from './context.ts';
+import { CHART_WIDTH, createLegendEntry, renderChartFrame } from './svg-frames.ts';
 import type { Block } from './types.ts';
 
 function renderPath(path: string, style: PlotLayer['style']): string {
@@ -36,12 +36,11 @@ export function createDrawdownChart(
   return {
     type: 'chart',
     title,
-    svg: `<svg viewBox="0 0 ${CHART_WIDTH} ${DRAWDOWN_PLOT_HEIGHT}" font-size="10.5" fill="${colors.textMuted}">${elements.join('')}</svg>`,
+    svg: renderChartFrame(elements, DRAWDOWN_PLOT_HEIGHT, colors),
     description: summary,
-    legend: layers.map(({ label, legendPath, style }) => ({
-      svg: `<svg viewBox="-12 -6 24 12">${renderPath(legendPath, style)}</svg>`,
-      text: label,
-    })),
+    legend: layers.map(({ label, legendPath, style }) =>
+      createLegendEntry(renderPath(legendPath, style), label),
+    ),
     notes: [PHASE_TIME_NOTE],
   };
 }

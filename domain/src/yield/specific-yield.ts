@@ -48,8 +48,9 @@ export function computeSpecificYield(
 ): SpecificYield | MissingSpecificYield {
   const { takenAt, timeMs, pumpRunMin } = yieldTest;
   const staticLevel = timelines.static_level[findIndexAtOrBefore(timelines.static_level, timeMs)];
-  if (!staticLevel || timeMs - staticLevel.timeMs > MAX_STATIC_LEVEL_AGE_MS)
+  if (!staticLevel || timeMs - staticLevel.timeMs > MAX_STATIC_LEVEL_AGE_MS) {
     return { reason: 'no_static_level' };
+  }
   const dynamicLevelM = findDynamicLevelM(yieldTest, timelines.dynamic_level);
   if (dynamicLevelM === undefined) return { reason: 'no_dynamic_level' };
   const value = divideByDrawdown(yieldTest.value, dynamicLevelM - staticLevel.value);

@@ -41,11 +41,13 @@ function explainDecline(
       : 'The level shows no lasting fall.';
   }
   const comparison = `${declineText} lower than ${REFERENCES[reference].phrase}`;
-  if (reason === 'long_term')
+  if (reason === 'long_term') {
     return `Over your recent readings, the water has typically stood ${comparison}. A single reading may differ.`;
+  }
   if (reason === 'sudden_drop') return `The water has dropped lately. It is ${comparison}.`;
-  if (reason === 'unconfirmed')
+  if (reason === 'unconfirmed') {
     return `One reading is ${comparison}. Measure again on another day to confirm it.`;
+  }
   return `The water is ${comparison}. The cause may be seasonal: a longer log will tell.`;
 }
 
@@ -57,8 +59,9 @@ export function describeDepletion(result: DepletionResult, formatter: Formatter)
     };
   }
   const decline = result.inputs?.decline;
-  if (!decline)
+  if (!decline) {
     return { explanation: 'This check needs a static level from three different days.' };
+  }
 
   function formatLength(lengthM: number): string {
     return formatter.formatShortQuantity(lengthM, 'length');

@@ -29,8 +29,9 @@ function findLatestTurbidRise(levels: TimedValue[], turbidReadings: Instant[]): 
       startMs: after.timeMs - WINDOW_MS,
       endMs: Math.min(turbid.timeMs, after.timeMs - 1),
     });
-    if (before && roundForComparison(before.value - after.value) > MAX_NORMAL_RISE_M)
+    if (before && roundForComparison(before.value - after.value) > MAX_NORMAL_RISE_M) {
       latestRise = { before, after };
+    }
   }
   return latestRise;
 }

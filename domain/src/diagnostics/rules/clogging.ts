@@ -92,8 +92,9 @@ export function evaluateClogging(context: RuleContext): CloggingResult {
   const passportBaseline = getPassportBaseline(context.well);
   const baseline = passportBaseline ?? getMeasuredBaseline(tests);
   if (!baseline) return reportMissingTest(context, 'no_baseline');
-  if (test.timeMs < context.getLastEventMs('cleaning'))
+  if (test.timeMs < context.getLastEventMs('cleaning')) {
     return reportMissingTest(context, 'no_test_since_cleaning');
+  }
 
   const staticLevelShiftM = Math.abs(test.staticLevelM - getBaselineLevelM(context));
   const reason = classifyTest(test, baseline, staticLevelShiftM);

@@ -1,4 +1,4 @@
-import { sortByTime, type TimedValue, type TimedYield } from '../../records/index.ts';
+import { listDynamicLevels, type TimedValue, type TimedYield } from '../../records/index.ts';
 import { roundForComparison } from '../../units/index.ts';
 import { findDynamicLevelM } from '../../yield/index.ts';
 import type { RuleContext } from '../context.ts';
@@ -54,8 +54,9 @@ function evaluateFlow(
     return { state: 'insufficient_data', reason: 'missing_inputs', missingInputs };
   }
   const inputs = { takenAt: test.takenAt, flow, submergenceM };
-  if (submergenceM <= DRY_RUNNING_SUBMERGENCE_M)
+  if (submergenceM <= DRY_RUNNING_SUBMERGENCE_M) {
     return reportDryRunningRisk(test.takenAt, submergenceM);
+  }
   if (flow.ratio >= MIN_FLOW_RATIO) return { state: 'ok', reason: 'normal', inputs };
   return submergenceM >= SUFFICIENT_SUBMERGENCE_M
     ? { state: 'warning', reason: 'low_flow', inputs }
@@ -68,13 +69,11 @@ function findDryRunningRisk(
   tests: TimedYield[],
   dynamicLevels: TimedValue[],
 ): PumpFaultResult | undefined {
-  const testLevels = tests.flatMap(({ takenAt, timeMs, dynamicLevelM }) =>
-    dynamicLevelM === undefined ? [] : { takenAt, timeMs, value: dynamicLevelM },
-  );
-  const level = sortByTime([...dynamicLevels, ...testLevels]).at(-1);
+  const level = listDynamicLevels({ dynamic_level: dynamicLevels, yield: tests }).at(-1);
   const submergenceM = computeSubmergenceM(well, level?.value);
-  if (!level || submergenceM === undefined || submergenceM > DRY_RUNNING_SUBMERGENCE_M)
+  if (!level || submergenceM === undefined || submergenceM > DRY_RUNNING_SUBMERGENCE_M) {
     return undefined;
+  }
   return reportDryRunningRisk(level.takenAt, submergenceM);
 }
 

@@ -1,7 +1,7 @@
-import { bisector, range } from 'd3-array';
+import { range } from 'd3-array';
 import { daysInYear } from 'date-fns/constants';
 import { median } from 'simple-statistics';
-import type { DailyLevel, RuleContext } from '../context.ts';
+import { dayBisector, type DailyLevel, type RuleContext } from '../context.ts';
 
 /** Later years are no reference, or a slow decline would become the new normal. */
 const REFERENCE_PERIOD_DAYS = 3 * daysInYear;
@@ -14,8 +14,6 @@ const MIN_DATE_COUNT = 6;
 
 /** anomalyM is positive when the level is deeper than its reference. */
 export type Anomaly = DailyLevel & { anomalyM: number; referenceLevelM: number };
-
-const dayBisector = bisector((level: DailyLevel) => level.dayIndex);
 
 /** Returns the median of the early levels near each earlier anniversary of the level. */
 function findReferenceLevelM(level: DailyLevel, earlyLevels: DailyLevel[]): number | undefined {
@@ -34,8 +32,9 @@ function findReferenceLevelM(level: DailyLevel, earlyLevels: DailyLevel[]): numb
 export function listRecentAnomalies({ well, dailyLevels }: RuleContext): Anomaly[] {
   const firstDayIndex = dailyLevels[0]?.dayIndex ?? 0;
   const lastDayIndex = dailyLevels.at(-1)?.dayIndex ?? 0;
-  if (dailyLevels.length < MIN_DATE_COUNT || lastDayIndex - firstDayIndex < MIN_LOG_DURATION_DAYS)
+  if (dailyLevels.length < MIN_DATE_COUNT || lastDayIndex - firstDayIndex < MIN_LOG_DURATION_DAYS) {
     return [];
+  }
 
   const earlyLevels = dailyLevels.filter(
     ({ dayIndex }) => dayIndex - firstDayIndex <= REFERENCE_PERIOD_DAYS,

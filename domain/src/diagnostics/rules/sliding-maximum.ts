@@ -13,8 +13,9 @@ export function createSlidingMaximum(points: readonly TimedValue[]) {
   return function findMaximum({ startMs, endMs }: TimeRange): TimedValue | undefined {
     let point = points[nextIndex];
     while (point && point.timeMs <= endMs) {
-      while (queue.length > headIndex && (queue.at(-1)?.value ?? Infinity) <= point.value)
+      while (queue.length > headIndex && (queue.at(-1)?.value ?? Infinity) <= point.value) {
         queue.pop();
+      }
       queue.push(point);
       nextIndex += 1;
       point = points[nextIndex];

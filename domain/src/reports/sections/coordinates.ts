@@ -9,7 +9,8 @@ export function createCoordinateBlocks({ well, formatter }: ReportContext): Bloc
     { label: 'Latitude', value: `${formatter.formatValue(well.lat, 'coordinate')}°` },
     { label: 'Longitude', value: `${formatter.formatValue(well.lon, 'coordinate')}°` },
   ];
-  if (well.locationSource)
+  if (well.locationSource) {
     facts.push({ label: 'Source', value: SOURCE_LABELS[well.locationSource] });
+  }
   return [{ type: 'facts', facts }];
 }

@@ -22,8 +22,9 @@ export function createPassportBlocks({ well, formatter }: ReportContext): Block[
   }
   for (const { name, label, quantity } of NUMERIC_FIELDS) {
     const value = well[name];
-    if (value !== undefined)
+    if (value !== undefined) {
       facts.push({ label, value: formatter.formatQuantity(value, quantity) });
+    }
   }
   const blocks: Block[] = [
     { type: 'note', text: 'Depths and levels are measured down from the top of the casing.' },

@@ -34,8 +34,9 @@ function createReadingTable(test: PumpingTest, formatter: Formatter): Block {
 function createTestBlocks(test: PumpingTest, context: ReportContext): Block[] {
   const { well, formatter } = context;
   const dateText = formatter.formatDate(test.startedAt);
-  if (!test.isFinished)
+  if (!test.isFinished) {
     return [{ type: 'heading', text: `${dateText}: Not finished, so no result yet` }];
+  }
 
   const { headline, details, caution } = describeAnswer(test, well, formatter);
   const introduction: Block[] = [
