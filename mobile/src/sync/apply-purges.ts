@@ -2,8 +2,9 @@ import type { CollectionName } from '@well/domain/sync';
 import { reassignPurgedIds } from '../database/archive/reassign-ids.ts';
 import { getRecordStore } from '../database/collections.ts';
 import { purgeOrphanedPhotoFiles, purgeWell } from '../database/purge.ts';
+import { findOrphanedWells } from './deleted-wells.ts';
 import type { SyncContext } from './sync-context.ts';
-import { countUnsyncedRecords, findOrphanedWells } from './unsynced-records.ts';
+import { countUnsyncedRecords } from './unsynced-records.ts';
 
 async function purgeWells(context: SyncContext, ids: string[]): Promise<void> {
   const { stores } = context;
@@ -20,8 +21,8 @@ async function purgeWells(context: SyncContext, ids: string[]): Promise<void> {
   }
 }
 
-async function purgeRecords(context: SyncContext, name: CollectionName, ids: string[]) {
-  const store = getRecordStore(context.stores, name);
+async function purgeRecords(context: SyncContext, collection: CollectionName, ids: string[]) {
+  const store = getRecordStore(context.stores, collection);
   const orphanedWells = await findOrphanedWells(context);
   const documents = (await store.findByIds(ids)).filter(
     ({ wellId }) => orphanedWells.get(wellId)?.orphanState !== 'purged',
@@ -38,12 +39,12 @@ async function purgeRecords(context: SyncContext, name: CollectionName, ids: str
  */
 export async function applyPurges(
   context: SyncContext,
-  name: CollectionName,
+  collection: CollectionName,
   ids: string[],
 ): Promise<void> {
   if (ids.length === 0) return;
-  await reassignPurgedIds(context, name, ids);
-  if (name === 'wells') await purgeWells(context, ids);
-  else await purgeRecords(context, name, ids);
+  await reassignPurgedIds(context, collection, ids);
+  if (collection === 'wells') await purgeWells(context, ids);
+  else await purgeRecords(context, collection, ids);
   await purgeOrphanedPhotoFiles(context.stores, context.photoFiles);
 }

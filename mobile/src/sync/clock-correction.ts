@@ -31,8 +31,8 @@ export async function correctClock(
     return { ...document, record: { ...record, updatedAt }, writeTiming: undefined };
   }
 
-  for (const name of COLLECTION_NAMES) {
-    const store = getRecordStore(stores, name);
+  for (const collection of COLLECTION_NAMES) {
+    const store = getRecordStore(stores, collection);
     const documents = (await store.findByFields({ syncState: 'pending' })).filter(needsRestamp);
     await store.writeSilently(
       documents.map((previous) => ({ previous, document: restampDocument(previous) })),

@@ -4,8 +4,8 @@ import { getRecordStore, type Stores } from '../database/collections.ts';
 import type { SyncContext } from './sync-context.ts';
 
 async function markAllPending(stores: Stores): Promise<void> {
-  for (const name of COLLECTION_NAMES) {
-    const store = getRecordStore(stores, name);
+  for (const collection of COLLECTION_NAMES) {
+    const store = getRecordStore(stores, collection);
     for (const batch of batchArray(await store.findByFields({}), PULL_PAGE_SIZE)) {
       await store.writeSilently(
         batch.map((previous) => ({

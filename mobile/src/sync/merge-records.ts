@@ -7,8 +7,9 @@ import { isGuestSetting } from '../database/guest-data.ts';
 import { createRecordDocument } from '../database/record-document.ts';
 import { findDocumentMap } from '../database/record-queries.ts';
 import type { RecordDocument } from '../database/schemas.ts';
+import { countRecordsAfterDeletion } from './deleted-wells.ts';
 import type { SyncContext } from './sync-context.ts';
-import { countRecordsAfterDeletion, countUnsyncedRecords } from './unsynced-records.ts';
+import { countUnsyncedRecords } from './unsynced-records.ts';
 
 type RecordWrite = DocumentWrite<RecordDocument>;
 
@@ -46,12 +47,12 @@ async function markOrphanedWells(context: SyncContext, writes: RecordWrite[]): P
  */
 export async function mergeRecords(
   context: SyncContext,
-  name: CollectionName,
+  collection: CollectionName,
   records: RecordMetadata[],
 ): Promise<RecordDocument[]> {
   if (records.length === 0) return [];
-  await reassignDeletedIds(context, name, records);
-  const store = getRecordStore(context.stores, name);
+  await reassignDeletedIds(context, collection, records);
+  const store = getRecordStore(context.stores, collection);
   const localById = await findDocumentMap(
     store,
     records.map(({ id }) => id),
@@ -61,7 +62,7 @@ export async function mergeRecords(
     if (!shouldStoreRecord(record, previous)) return [];
     return [{ previous, document: createRecordDocument(record, 'synced', previous) }];
   });
-  if (name === 'wells') await markOrphanedWells(context, writes);
+  if (collection === 'wells') await markOrphanedWells(context, writes);
 
   const documents = writes.map(({ document }) => document);
   await context.summaryCache.invalidateSummaries([

@@ -35,14 +35,15 @@ async function moveToNewIds(context: SyncContext, well: WellDocument): Promise<v
   }
   const fileIds = new Set(await photoFiles.listPhotoIds());
   await summaryCache.writeAndRefresh([wellId], async () => {
-    for (const name of WELL_RECORD_COLLECTIONS) {
-      const store = getRecordStore(stores, name);
+    for (const collection of WELL_RECORD_COLLECTIONS) {
+      const store = getRecordStore(stores, collection);
       const documents = await store.findByFields({ isDeleted: false, wellId: well.id });
       const replacements = [];
       for (const { record } of documents) {
         const id = generateId();
-        if (fileIds.has(record.id))
+        if (fileIds.has(record.id)) {
           await photoFiles.writeBytes(id, await photoFiles.readBytes(record.id));
+        }
         replacements.push(createLocalWrite(context, { ...record, id, wellId }));
       }
       await store.purgeDocuments(documents, replacements);

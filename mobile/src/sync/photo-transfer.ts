@@ -1,15 +1,17 @@
 import type { RecordDocument } from '../database/schemas.ts';
-import { ApiError, hasStatus } from './api-client.ts';
+import { hasStatus } from './api-client.ts';
+import { findDeletedWellIds } from './deleted-wells.ts';
 import type { SyncContext } from './sync-context.ts';
-import { findDeletedWellIds } from './unsynced-records.ts';
 
 /** The statuses that concern one file. After any other, the remaining requests would fail too. */
 const FILE_ERROR_STATUSES = [400, 404, 413, 415, 422];
 
+type UploadState = RecordDocument['uploadState'];
+
 function setUploadState(
   { stores, writeQueue }: SyncContext,
   photoId: string,
-  uploadState: RecordDocument['uploadState'],
+  uploadState: UploadState,
 ): Promise<void> {
   return writeQueue.runTask(async () => {
     const [previous] = await stores.photos.findByIds([photoId]);
@@ -18,24 +20,30 @@ function setUploadState(
   });
 }
 
-/** Resolves to the new uploadState, unless the failure also affects the other photos. */
-async function uploadPhoto(context: SyncContext, photoId: string) {
-  let uploadState: RecordDocument['uploadState'] = 'other';
+/** Rejects only if the failure also affects the other photos. */
+async function sendPhotoFile(context: SyncContext, photoId: string): Promise<UploadState> {
   const jpeg = await context.photoFiles.readBytes(photoId).catch(context.logError);
+  if (!jpeg) return 'other';
   try {
-    if (jpeg) {
-      await context.api.requestBytes(`/photos/${photoId}`, { method: 'PUT', jpeg });
-      uploadState = 'uploaded';
-    }
+    await context.api.requestBytes(`/photos/${photoId}`, { method: 'PUT', jpeg });
+    return 'uploaded';
   } catch (error) {
-    if (hasStatus(error, 403)) uploadState = 'quota_exceeded';
-    else if (error instanceof ApiError && FILE_ERROR_STATUSES.includes(error.status))
-      context.logError(error);
-    else throw error;
+    if (hasStatus(error, 403)) return 'quota_exceeded';
+    if (!FILE_ERROR_STATUSES.some((status) => hasStatus(error, status))) throw error;
+    context.logError(error);
+    return 'other';
+  }
+}
+
+/** Stores the new uploadState, also when the upload rejects. */
+async function uploadPhoto(context: SyncContext, photoId: string): Promise<UploadState> {
+  let uploadState: UploadState = 'other';
+  try {
+    uploadState = await sendPhotoFile(context, photoId);
+    return uploadState;
   } finally {
     await setUploadState(context, photoId, uploadState);
   }
-  return uploadState;
 }
 
 async function downloadPhoto(context: SyncContext, photoId: string): Promise<void> {
@@ -81,6 +89,7 @@ export async function transferPhotos(
     await beforeTransfer();
     await downloadPhoto(context, id);
   }
-  if (failureCount > 0)
+  if (failureCount > 0) {
     throw new Error(`${failureCount} of ${uploads.length} photo uploads failed`);
+  }
 }

@@ -12,10 +12,10 @@ export async function pullRecords(context: SyncContext): Promise<boolean> {
   const { api, stores, syncProgress, writeQueue, getCurrentTime } = context;
   let isClockCorrected = false;
 
-  async function fetchPage(name: CollectionName): Promise<PullResponse> {
-    const since = syncProgress.getProgress().cursors?.[name] ?? 0;
+  async function fetchPage(collection: CollectionName): Promise<PullResponse> {
+    const since = syncProgress.getProgress().cursors?.[collection] ?? 0;
     const page = await api.requestJson<PullResponse>(
-      `/sync/pull?collection=${name}&since=${since}`,
+      `/sync/pull?collection=${collection}&since=${since}`,
     );
     if (!isClockCorrected) {
       // Precedes the first merge, which compares the updatedAt of pending writes.
@@ -26,38 +26,40 @@ export async function pullRecords(context: SyncContext): Promise<boolean> {
     return page;
   }
 
-  async function storeCursor(name: CollectionName, since: number): Promise<void> {
+  async function storeCursor(collection: CollectionName, since: number): Promise<void> {
     const { cursors } = syncProgress.getProgress();
-    if (since === (cursors?.[name] ?? 0)) return;
-    await syncProgress.updateProgress({ cursors: { ...cursors, [name]: since } });
+    if (since === (cursors?.[collection] ?? 0)) return;
+    await syncProgress.updateProgress({ cursors: { ...cursors, [collection]: since } });
   }
 
-  async function pullCollection(name: CollectionName): Promise<boolean> {
+  async function pullCollection(collection: CollectionName): Promise<boolean> {
     const changedDocuments: RecordDocument[] = [];
     try {
       for (let hasMore = true; hasMore;) {
-        const page = await fetchPage(name);
+        const page = await fetchPage(collection);
         if (await writeQueue.runTask(() => adoptEpoch(context, page.epoch))) return false;
         // These ids may belong to a well that the server purged after this round pulled the wells.
-        const hasPurgedRecords = name !== 'wells' && page.purgedIds.length > 0;
+        const hasPurgedRecords = collection !== 'wells' && page.purgedIds.length > 0;
         if (hasPurgedRecords && !(await pullCollection('wells'))) return false;
         await writeQueue.runTask(async () => {
-          changedDocuments.push(...(await mergeRecords(context, name, page.records)));
-          await applyPurges(context, name, page.purgedIds);
+          changedDocuments.push(...(await mergeRecords(context, collection, page.records)));
+          await applyPurges(context, collection, page.purgedIds);
           // The cursor is last, so a page that was not stored completely is pulled again.
-          await storeCursor(name, page.nextSince);
+          await storeCursor(collection, page.nextSince);
         });
         hasMore = page.hasMore;
       }
       return true;
     } finally {
       // One event for all pages: a live query that reloaded for each would do quadratic work.
-      if (changedDocuments.length > 0) getRecordStore(stores, name).emitChanges(changedDocuments);
+      if (changedDocuments.length > 0) {
+        getRecordStore(stores, collection).emitChanges(changedDocuments);
+      }
     }
   }
 
-  for (const name of COLLECTION_NAMES) {
-    if (!(await pullCollection(name))) return false;
+  for (const collection of COLLECTION_NAMES) {
+    if (!(await pullCollection(collection))) return false;
   }
   return true;
 }

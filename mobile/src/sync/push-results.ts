@@ -23,11 +23,11 @@ async function markWellsPending({ stores }: SyncContext, wellIds: string[]): Pro
 /** Returns false if a record needs another round. Must run in a task of the write queue. */
 export async function applyPushResults(
   context: SyncContext,
-  name: CollectionName,
+  collection: CollectionName,
   records: RecordMetadata[],
   results: PushResult[],
 ): Promise<boolean> {
-  const store = getRecordStore(context.stores, name);
+  const store = getRecordStore(context.stores, collection);
   const localById = await findDocumentMap(
     store,
     records.map(({ id }) => id),
@@ -64,8 +64,10 @@ export async function applyPushResults(
   }
 
   await store.writeSilently(writes);
-  if (newerRecords.length > 0) store.emitChanges(await mergeRecords(context, name, newerRecords));
-  await applyPurges(context, name, purgedIds);
+  if (newerRecords.length > 0) {
+    store.emitChanges(await mergeRecords(context, collection, newerRecords));
+  }
+  await applyPurges(context, collection, purgedIds);
   const hasUnknownWell = await markWellsPending(context, [...unknownWellIds]);
   return !hasFutureTimestamp && !hasUnknownWell;
 }

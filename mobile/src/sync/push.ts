@@ -10,9 +10,9 @@ import {
 import { batchArray } from 'rxdb';
 import { getRecordStore } from '../database/collections.ts';
 import { hasStatus } from './api-client.ts';
+import { findOrphanedWells } from './deleted-wells.ts';
 import { applyPushResults } from './push-results.ts';
 import type { SyncContext } from './sync-context.ts';
-import { findOrphanedWells } from './unsynced-records.ts';
 
 const TOO_LARGE_RESULT: PushResult = {
   status: 'rejected',
@@ -59,8 +59,8 @@ async function pushBatches(
 /** Pushes the pending records, except those of orphaned wells. Returns false if another round is needed. */
 export async function pushRecords(context: SyncContext): Promise<boolean> {
   let isComplete = true;
-  for (const name of COLLECTION_NAMES) {
-    const documents = await getRecordStore(context.stores, name).findByFields({
+  for (const collection of COLLECTION_NAMES) {
+    const documents = await getRecordStore(context.stores, collection).findByFields({
       syncState: 'pending',
     });
     if (documents.length === 0) continue;
@@ -70,7 +70,9 @@ export async function pushRecords(context: SyncContext): Promise<boolean> {
       // Such a write followed this round's clock correction, and has scheduled its own sync.
       .filter(({ writeTiming }) => !writeTiming?.isClockUnverified)
       .map(({ record }) => record);
-    if (!(await pushBatches(context, name, records, MAX_PUSH_RECORD_COUNT))) isComplete = false;
+    if (!(await pushBatches(context, collection, records, MAX_PUSH_RECORD_COUNT))) {
+      isComplete = false;
+    }
   }
   return isComplete;
 }

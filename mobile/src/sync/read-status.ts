@@ -1,11 +1,13 @@
 import { COLLECTION_NAMES } from '@well/domain/sync';
+import {
+  countRecordsAfterDeletion,
+  findDeletedWellIds,
+  findOrphanedWells,
+} from './deleted-wells.ts';
 import type { SyncContext } from './sync-context.ts';
 import type { OrphanedWell, Rejection, SyncStatus } from './types.ts';
 import {
-  countRecordsAfterDeletion,
   countUnsyncedRecords,
-  findDeletedWellIds,
-  findOrphanedWells,
   findPendingUploads,
   findUnsyncedDocuments,
 } from './unsynced-records.ts';
@@ -16,11 +18,11 @@ async function describeOrphanedWells(context: SyncContext): Promise<OrphanedWell
   const wells = [...(await findOrphanedWells(context)).values()];
   if (wells.length === 0) return [];
   const counts = await countUnsyncedRecords(context);
-  // Without a count, the one unsynced record is the well itself.
   return Promise.all(
     wells.map(async (well) => ({
       wellId: well.id,
       name: well.record.name,
+      // The minimum of 1 stands for the well itself, when none of its records counts.
       recordCount:
         counts.get(well.id) ?? Math.max(1, await countRecordsAfterDeletion(context, well)),
     })),
@@ -45,8 +47,9 @@ export async function readStatus(context: SyncContext): Promise<StoredStatus> {
   for (const { id, wellId, uploadState } of await findPendingUploads(context)) {
     if (deletedWellIds.has(wellId)) continue;
     pendingIds.add(id);
-    if (uploadState === 'quota_exceeded' || uploadState === 'other')
+    if (uploadState === 'quota_exceeded' || uploadState === 'other') {
       failedUploads.set(id, uploadState);
+    }
   }
 
   return {

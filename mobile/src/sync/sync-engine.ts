@@ -19,7 +19,9 @@ type SyncEngineOptions = Pick<Services, 'network' | 'getCurrentTime' | 'logError
 };
 
 function observeLocalWrites(stores: Stores): Observable<unknown> {
-  const changes = COLLECTION_NAMES.map((name) => getRecordStore(stores, name).observeChanges());
+  const changes = COLLECTION_NAMES.map((collection) =>
+    getRecordStore(stores, collection).observeChanges(),
+  );
   return merge(...changes).pipe(
     filter((documents) => documents.some(({ syncState }) => syncState === 'pending')),
   );

@@ -5,9 +5,9 @@ import type { SyncContext } from './sync-context.ts';
 
 export async function findUnsyncedDocuments(
   { stores }: SyncContext,
-  name: CollectionName,
+  collection: CollectionName,
 ): Promise<RecordDocument[]> {
-  const store = getRecordStore(stores, name);
+  const store = getRecordStore(stores, collection);
   return [
     ...(await store.findByFields({ syncState: 'pending' })),
     ...(await store.findByFields({ syncState: 'rejected' })),
@@ -26,8 +26,8 @@ export async function findPendingUploads({
 /** Counts, per well id, the records that the server lacks. Deleted records do not count. */
 export async function countUnsyncedRecords(context: SyncContext): Promise<Map<string, number>> {
   const wellIdByRecordId = new Map<string, string>();
-  for (const name of WELL_RECORD_COLLECTIONS) {
-    for (const { id, wellId, isDeleted } of await findUnsyncedDocuments(context, name)) {
+  for (const collection of WELL_RECORD_COLLECTIONS) {
+    for (const { id, wellId, isDeleted } of await findUnsyncedDocuments(context, collection)) {
       if (!isDeleted) wellIdByRecordId.set(id, wellId);
     }
   }
@@ -36,31 +36,4 @@ export async function countUnsyncedRecords(context: SyncContext): Promise<Map<st
   const counts = new Map<string, number>();
   for (const wellId of wellIdByRecordId.values()) counts.set(wellId, (counts.get(wellId) ?? 0) + 1);
   return counts;
-}
-
-/** Counts the records that were written after the well's deletion, so its author never saw them. */
-export async function countRecordsAfterDeletion(
-  { stores }: SyncContext,
-  well: RecordDocument,
-): Promise<number> {
-  let recordCount = 0;
-  for (const name of WELL_RECORD_COLLECTIONS) {
-    const documents = await getRecordStore(stores, name).findByFields({
-      isDeleted: false,
-      wellId: well.id,
-    });
-    recordCount += documents.filter(
-      ({ record }) => record.updatedAt > well.record.updatedAt,
-    ).length;
-  }
-  return recordCount;
-}
-
-export async function findDeletedWellIds({ stores }: SyncContext): Promise<Set<string>> {
-  return new Set((await stores.wells.findByFields({ isDeleted: true })).map(({ id }) => id));
-}
-
-export async function findOrphanedWells({ stores }: SyncContext) {
-  const wells = await stores.wells.findByFields({ isDeleted: true });
-  return new Map(wells.filter(({ orphanState }) => orphanState).map((well) => [well.id, well]));
 }
