@@ -109,10 +109,17 @@ describe('rejected rows', () => {
 });
 
 describe('duplicates', () => {
-  it('skips a repeated row, and keeps another value of the same day', async () => {
-    const plan = await planFile('2024-03-01,12\n2024-03-01,12\n2024-03-01,13');
+  it('skips a repeated row', async () => {
+    const plan = await planFile('2024-03-01,12\n2024-03-01,12');
+
+    expect(plan).toMatchObject({ duplicateCount: 1, measurements: [{ valueM: 12 }] });
+  });
+
+  it('keeps another value of the same day', async () => {
+    const plan = await planFile('2024-03-01,12\n2024-03-01,13');
+
     expect(plan).toMatchObject({
-      duplicateCount: 1,
+      duplicateCount: 0,
       measurements: [{ valueM: 12 }, { valueM: 13 }],
     });
   });

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { completeDeletions } from '../../server/src/accounts/delete-account.ts';
@@ -6,14 +7,12 @@ import { writePhotoFile } from '../../server/src/photos/storage.ts';
 import type { TestServer } from '../support/test-server.ts';
 import {
   createAccountWithData,
-  createTemporaryDirectory,
-  DAY_MS,
-  findFilesContaining,
   pullWells,
   requestDeletion,
   sendRequest,
-  startServer,
-} from './support/account-context.ts';
+} from './support/account-requests.ts';
+import { startServer } from './support/start-server.ts';
+import { createTemporaryDirectory, findFilesContaining } from './support/temporary-files.ts';
 
 const TABLES_WITHOUT_OWNER = [
   'deletedUsers',
@@ -101,7 +100,7 @@ describe('DELETE /account', () => {
     const otherDevice = await server.signIn('alice');
 
     await requestDeletion(server, await server.signIn('alice'));
-    server.setCurrentTime(Date.now() + dayCount * DAY_MS);
+    server.setCurrentTime(Date.now() + dayCount * millisecondsInDay);
 
     expect((await pullWells(server, otherDevice)).status).toBe(410);
     expect((await server.postJson('/auth/refresh', otherDevice)).status).toBe(410);

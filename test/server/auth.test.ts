@@ -4,12 +4,9 @@ import { verifyDevIdToken } from '../../dev/server-fakes/dev-identities.ts';
 import { REFRESH_TOKEN_LIFETIME_MS } from '../../server/src/auth/refresh-tokens.ts';
 import { createSessionToken, SESSION_LIFETIME_MS } from '../../server/src/auth/session-tokens.ts';
 import type { TestServer } from '../support/test-server.ts';
-import {
-  createTemporaryDirectory,
-  findFilesContaining,
-  pullWells,
-  startServer,
-} from './support/account-context.ts';
+import { pullWells } from './support/account-requests.ts';
+import { startServer } from './support/start-server.ts';
+import { createTemporaryDirectory, findFilesContaining } from './support/temporary-files.ts';
 
 function requestRefresh(server: TestServer, { refreshToken }: SessionTokens): Promise<Response> {
   return server.postJson('/auth/refresh', { refreshToken });

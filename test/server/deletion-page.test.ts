@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 import {
   CODE_LIFETIME_MINUTES,
@@ -6,7 +7,8 @@ import {
   MAX_CODES_PER_DAY,
 } from '../../server/src/accounts/deletion-codes.ts';
 import type { TestServer } from '../support/test-server.ts';
-import { DAY_MS, pullWells, requestDeletion, startServer } from './support/account-context.ts';
+import { pullWells, requestDeletion } from './support/account-requests.ts';
+import { startServer } from './support/start-server.ts';
 
 const EMAIL = 'alice@example.com';
 
@@ -70,8 +72,8 @@ describe('the deletion page', () => {
   });
 
   it.each([
-    [DAY_MS / 2, MAX_CODES_PER_DAY],
-    [DAY_MS, MAX_CODES_PER_DAY + 1],
+    [millisecondsInDay / 2, MAX_CODES_PER_DAY],
+    [millisecondsInDay, MAX_CODES_PER_DAY + 1],
   ])('%i ms after the daily limit, has sent %i codes', async (delayMs, expectedCount) => {
     const server = await startServer();
     await server.signIn('alice');
@@ -136,15 +138,26 @@ describe('the deletion page', () => {
 });
 
 describe('an unverified address', () => {
-  it('gets neither a code nor a confirmation', async () => {
-    const profile = { email: EMAIL, isEmailVerified: false, displayName: 'Alice' };
-    const server = await startServer({
-      verifyIdToken: async (subject) => ({ ...profile, provider: 'google', subject }),
-    });
-    const account = await server.signIn('alice');
+  const profile = { email: EMAIL, isEmailVerified: false, displayName: 'Alice' };
+  const verifyIdToken = async (subject: string) => ({
+    ...profile,
+    provider: 'google' as const,
+    subject,
+  });
+
+  it('gets no code', async () => {
+    const server = await startServer({ verifyIdToken });
+    await server.signIn('alice');
 
     await submitEmail(server, EMAIL);
-    await requestDeletion(server, account);
+
+    expect(await server.deliverMail()).toEqual([]);
+  });
+
+  it('gets no confirmation', async () => {
+    const server = await startServer({ verifyIdToken });
+
+    await requestDeletion(server, await server.signIn('alice'));
 
     expect(await server.deliverMail()).toEqual([]);
   });

@@ -1,12 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { DEFAULT_RATE_LIMITS } from '../../server/src/http/rate-limit.ts';
-import {
-  createRecordingLogger,
-  pullWells,
-  requestDeletion,
-  sendRequest,
-  startServer,
-} from './support/account-context.ts';
+import { pullWells, requestDeletion, sendRequest } from './support/account-requests.ts';
+import { createRecordingLogger } from './support/recording-logger.ts';
+import { startServer } from './support/start-server.ts';
 
 const SINGLE_REQUEST_LIMITS = { all: 1, auth: 1, deletionPage: 1 };
 
@@ -17,15 +13,23 @@ describe('responses', () => {
     expect(await (await app.request('/health')).json()).toEqual({ status: 'ok' });
   });
 
-  it('answers a fault with 503 and logs the details only', async () => {
-    const { logger, logEntries } = createRecordingLogger();
-    const { app, services } = await startServer({ logger });
+  it('answers a fault with 503 and no details', async () => {
+    const { app, services } = await startServer();
     await services.database.schema.dropTable('metadata').execute();
 
     const response = await app.request('/health');
 
     expect(response.status).toBe(503);
     expect(await response.json()).toEqual({ error: 'unavailable' });
+  });
+
+  it('logs the details of a fault', async () => {
+    const { logger, logEntries } = createRecordingLogger();
+    const { app, services } = await startServer({ logger });
+    await services.database.schema.dropTable('metadata').execute();
+
+    await app.request('/health');
+
     expect(logEntries).toMatchObject([
       { route: '/health', stack: expect.stringContaining('no such table: metadata') },
     ]);

@@ -1,16 +1,14 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { millisecondsInDay } from 'date-fns/constants';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { MAIL_RETRY_DELAY_MS, sendQueuedMail } from '../../server/src/mail/outbox.ts';
 import { createSmtpMailer } from '../../server/src/mail/smtp-mailer.ts';
-import {
-  createRecordingLogger,
-  DAY_MS,
-  requestDeletion,
-  startServer,
-} from './support/account-context.ts';
+import { requestDeletion } from './support/account-requests.ts';
+import { createRecordingLogger } from './support/recording-logger.ts';
+import { startServer } from './support/start-server.ts';
 
 /** The SMTP server refuses the first refusalCount messages. */
 async function queueConfirmation({ refusalCount = 0, query = '' } = {}) {
@@ -54,7 +52,7 @@ describe('the outbox', () => {
   it.each([
     ['waits before a retry', 0, 0],
     ['retries a refused message', MAIL_RETRY_DELAY_MS, 1],
-    ['discards an expired message', 3 * DAY_MS, 0],
+    ['discards an expired message', 3 * millisecondsInDay, 0],
   ])('%s', async (_name, delayMs, expectedCount) => {
     const { server, messages } = await queueConfirmation({ refusalCount: 1 });
     await sendQueuedMail(server.services);

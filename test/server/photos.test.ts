@@ -37,8 +37,9 @@ describe('PUT /photos/:id', () => {
       client.uploadPhoto(photo.id, JPEG),
     ]);
 
-    for (const response of responses)
+    for (const response of responses) {
       expect(await response.json()).toEqual({ key: `photos/${expectedPath}` });
+    }
     expect(listPhotoFiles()).toEqual([expectedPath]);
   });
 

@@ -1,13 +1,11 @@
 import { watch } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { RecordMetadata, Well } from '@well/domain/records';
 import { expect, it, onTestFinished } from 'vitest';
 import { getDataPaths } from '../../server/src/data-paths.ts';
 import { buildWell } from '../support/factories.ts';
 import { startServerProcess } from './support/server-process.ts';
 import type { SyncClient } from './support/sync-client.ts';
+import { createTemporaryDirectory } from './support/temporary-files.ts';
 
 const CONNECTION_COUNT = 4;
 const MAX_BATCHES_PER_CONNECTION = 50;
@@ -19,8 +17,7 @@ async function pullAllWells(client: SyncClient, since = 0): Promise<RecordMetada
 }
 
 it('keeps every acknowledged record when the process gets SIGKILL during a push', async () => {
-  const dataDirectory = await mkdtemp(join(tmpdir(), 'well-crash-'));
-  onTestFinished(() => rm(dataDirectory, { recursive: true }));
+  const dataDirectory = await createTemporaryDirectory();
   const server = await startServerProcess(dataDirectory);
   onTestFinished(server.killProcess);
   const client = await server.createClient('owner');

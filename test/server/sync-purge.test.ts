@@ -1,8 +1,6 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import { millisecondsInDay } from 'date-fns/constants';
-import { expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { getDataPaths } from '../../server/src/data-paths.ts';
 import { purgeDeletedRecords } from '../../server/src/sync/purge.ts';
 import { buildMeasurement, buildWell } from '../support/factories.ts';
@@ -14,6 +12,7 @@ import {
   createSyncContext,
   START_TIME_MS,
 } from './support/sync-context.ts';
+import { createTemporaryDirectory } from './support/temporary-files.ts';
 
 const RETENTION_MS = 30 * millisecondsInDay;
 
@@ -68,25 +67,33 @@ it.each([
   });
 });
 
-it.each([
+describe.each([
   ['wells', 'well'],
   ['photos', 'photo'],
-] as const)(
-  'deletes the photo file and frees its quota after a deletion in %s',
-  async (collection, recordName) => {
+] as const)('the purge after a deletion in %s', (collection, recordName) => {
+  async function deleteAndPurgeRecord() {
     const context = await createPurgeContext();
     await context.client.pushRecords(collection, [
       buildNextVersion(context[recordName], { deleted: true }),
     ]);
-
     await context.runPurge();
+    return context;
+  }
 
-    expect(context.listPhotoFiles()).toEqual([]);
-    expect(
-      await context.server.services.database.selectFrom('photoFiles').selectAll().execute(),
-    ).toEqual([]);
-  },
-);
+  it('deletes the photo file', async () => {
+    const { listPhotoFiles } = await deleteAndPurgeRecord();
+
+    expect(listPhotoFiles()).toEqual([]);
+  });
+
+  it("frees the photo's quota", async () => {
+    const { server } = await deleteAndPurgeRecord();
+
+    expect(await server.services.database.selectFrom('photoFiles').selectAll().execute()).toEqual(
+      [],
+    );
+  });
+});
 
 it('refuses a newer version of a purged record', async () => {
   const { client, deletedWell, runPurge } = await createPurgeContext();
@@ -153,8 +160,7 @@ it("keeps another user's records and files with the same ids", async () => {
 });
 
 it('leaves no purged content in the database file or its write-ahead log', async () => {
-  const dataDirectory = mkdtempSync(join(tmpdir(), 'well-purge-'));
-  onTestFinished(() => rmSync(dataDirectory, { recursive: true }));
+  const dataDirectory = await createTemporaryDirectory();
   const { databasePath } = getDataPaths(dataDirectory);
   const name = 'Name to erase';
   const isNameOnDisk = () =>

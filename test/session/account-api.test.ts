@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { createAccountApi } from '../../mobile/src/sync/session/account-api.ts';
 import { loadSessionStore } from '../../mobile/src/sync/session/session-store.ts';
@@ -6,7 +7,6 @@ import { connectToServer } from '../support/server-connection.ts';
 import { createTestServer } from '../support/test-server.ts';
 
 const PULL_PATH = '/sync/pull?collection=wells&since=0';
-const ONE_DAY_MS = 86_400_000;
 
 let server;
 beforeEach(async () => {
@@ -32,7 +32,7 @@ async function createClient({ interceptRefresh } = {}) {
 }
 
 function expireSessionTokens() {
-  server.setCurrentTime(Date.now() + ONE_DAY_MS);
+  server.setCurrentTime(Date.now() + millisecondsInDay);
 }
 
 it('refreshes once for concurrent requests', async () => {

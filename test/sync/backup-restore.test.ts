@@ -13,6 +13,9 @@ import {
 } from './support/sync-test-context.ts';
 import type { TestDevice } from './support/test-device.ts';
 
+/** The setup calls fsync many times, which can exceed the default of 10 s on a busy disk. */
+const SETUP_TIMEOUT_MS = 60_000;
+
 let directory: string;
 let context: SyncTestContext;
 let device: TestDevice;
@@ -38,7 +41,7 @@ beforeEach(async () => {
   await device.runSync();
   backupName = await createBackup(getStorageConfig(), context.getCurrentTime());
   context.advanceTime(HOUR_MS);
-});
+}, SETUP_TIMEOUT_MS);
 afterEach(async () => {
   await context.dispose();
   await rm(directory, { recursive: true });

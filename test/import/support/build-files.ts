@@ -7,8 +7,9 @@ const RELATIONSHIP_NAMESPACE =
   'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
 function formatCell(cell: Cell, address: string): string {
-  if (typeof cell === 'string')
+  if (typeof cell === 'string') {
     return `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`;
+  }
   if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
   return `<c r="${address}" s="1"><v>${cell.serial}</v></c>`;
 }

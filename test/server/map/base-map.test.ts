@@ -4,7 +4,8 @@ import { gzipSync } from 'node:zlib';
 import { Compression, TileType } from 'pmtiles';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { openPmtilesBaseMap } from '../../../server/src/map/base-map/pmtiles-base-map.ts';
-import { createTemporaryDirectory, startServer } from '../support/account-context.ts';
+import { startServer } from '../support/start-server.ts';
+import { createTemporaryDirectory } from '../support/temporary-files.ts';
 
 const PROXY_HEADERS = { 'X-Forwarded-Proto': 'https', 'X-Forwarded-Host': 'wells.example' };
 const TILE_CONTENT = 'tile content';

@@ -27,8 +27,9 @@ it.each([
   [0, '-179,-17,179,-16'],
 ])('returns the %i cells that intersect %s', async (cellCount, bbox) => {
   const { server, addThreeOwners, readMap } = await createMapContext();
-  for (const site of [SITE, { lat: -16.8, lon: 179.999 }, { lat: -16.8, lon: -179.999 }])
+  for (const site of [SITE, { lat: -16.8, lon: 179.999 }, { lat: -16.8, lon: -179.999 }]) {
     await addThreeOwners(site);
+  }
   await server.recomputeMapCells();
 
   expect((await readMap(bbox)).cells).toHaveLength(cellCount);

@@ -1,11 +1,13 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { chunk } from 'es-toolkit/array';
 import { expect, it } from 'vitest';
 import { publishCells } from '../../../server/src/map/publish-cells.ts';
 import { readContributions } from '../../../server/src/map/read-contributions.ts';
 import { recomputeMapCellsIfDue } from '../../../server/src/map/recompute-map-cells.ts';
 import { buildWell } from '../../support/factories.ts';
-import { createTemporaryDirectory, DAY_MS, startServer } from '../support/account-context.ts';
+import { startServer } from '../support/start-server.ts';
 import { START_TIME_MS } from '../support/sync-context.ts';
+import { createTemporaryDirectory } from '../support/temporary-files.ts';
 import { buildCellRows, createMapContext, SITE } from './map-context.ts';
 
 /** A SQLite file makes the job use its worker threads. */
@@ -30,8 +32,8 @@ async function createInterruptedContext() {
 }
 
 it.each([
-  ['keeps the result on the same date', DAY_MS - 1, 3],
-  ['publishes on the next date', DAY_MS, 4],
+  ['keeps the result on the same date', millisecondsInDay - 1, 3],
+  ['publishes on the next date', millisecondsInDay, 4],
 ])('%s after a restart', async (_, elapsedMs, count) => {
   const { dataDirectory, addOwner, readMap } = await createPublishedContext();
   await addOwner();

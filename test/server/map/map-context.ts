@@ -1,18 +1,19 @@
 import type { MapCellsResponse } from '@well/domain/map';
 import type { Well } from '@well/domain/records';
+import { millisecondsInDay } from 'date-fns/constants';
 import { expect } from 'vitest';
 import { getGridCell } from '../../../server/src/map/grid.ts';
 import type { CellRow } from '../../../server/src/map/tables.ts';
 import { buildMeasurement, buildWell } from '../../support/factories.ts';
 import type { TestServerOptions } from '../../support/test-server.ts';
-import { DAY_MS, startServer } from '../support/account-context.ts';
+import { startServer } from '../support/start-server.ts';
 import { createSyncClient } from '../support/sync-client.ts';
 import { ACCEPTED, buildRecord, START_TIME_MS } from '../support/sync-context.ts';
 
 export const SITE = { lat: 52.20534, lon: 0.12181 };
 
 export function buildLevel(wellId: string, ageDays: number, valueM: number) {
-  const takenAt = new Date(START_TIME_MS - ageDays * DAY_MS).toISOString();
+  const takenAt = new Date(START_TIME_MS - ageDays * millisecondsInDay).toISOString();
   return buildMeasurement({ wellId, takenAt, valueM });
 }
 

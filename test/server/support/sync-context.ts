@@ -1,9 +1,8 @@
 import { globSync } from 'node:fs';
 import type { Photo, RecordMetadata } from '@well/domain/records';
 import sharp from 'sharp';
-import { onTestFinished } from 'vitest';
 import { buildWell, generateSequentialId } from '../../support/factories.ts';
-import { createTestServer } from '../../support/test-server.ts';
+import { startServer } from './start-server.ts';
 import { createSyncClient } from './sync-client.ts';
 
 export const START_TIME_MS = Date.parse('2026-09-01T00:00:00.000Z');
@@ -32,8 +31,7 @@ export function createImage(width = 32, height = 16) {
 
 /** Creates a server whose clock is at START_TIME_MS, and a client that has pushed one well. */
 export async function createSyncContext(dataDirectory?: string) {
-  const server = await createTestServer({ dataDirectory });
-  onTestFinished(server.dispose);
+  const server = await startServer({ dataDirectory });
   server.setCurrentTime(START_TIME_MS);
   const createClient = (subject = 'owner') => createSyncClient(server.app.request, subject);
   const listPhotoFiles = () => globSync('*/*', { cwd: server.services.photoDirectory });

@@ -26,8 +26,9 @@ function loseResponse(pathPrefix: string, failureIndex: number): RequestHook {
   let requestIndex = 0;
   return async (path, sendRequest) => {
     const response = await sendRequest();
-    if (path.startsWith(pathPrefix) && requestIndex++ === failureIndex)
+    if (path.startsWith(pathPrefix) && requestIndex++ === failureIndex) {
       throw new TypeError('Network request failed');
+    }
     return response;
   };
 }
@@ -90,13 +91,13 @@ export function createHistoryRunner(context: SyncTestContext) {
     writeLog.settleWrites(deviceIndex, 'known');
     if (orphanedWells.length === 0) return expect([...pendingIds]).toEqual([]);
     for (const { wellId } of orphanedWells) {
-      const held = await device.database.replica.stores.measurements.findByFields({
+      const orphanedMeasurements = await device.database.replica.stores.measurements.findByFields({
         isDeleted: false,
         wellId,
       });
       const previousCount = (await readDocuments(device)).visibleMeasurements.length;
       await logWrites(() => device.engine.resolveOrphanedWell(wellId, choice));
-      const expectedCount = previousCount + (choice === 'keep' ? held.length : 0);
+      const expectedCount = previousCount + (choice === 'keep' ? orphanedMeasurements.length : 0);
       expect((await readDocuments(device)).visibleMeasurements).toHaveLength(expectedCount);
     }
     await syncAndResolveOrphans(choice);
@@ -105,8 +106,9 @@ export function createHistoryRunner(context: SyncTestContext) {
   async function syncWithStorageFailure(failureIndex: number): Promise<void> {
     let writeIndex = 0;
     device.storage.setStatementHook((sql) => {
-      if (/^(INSERT|DELETE)/.test(sql) && writeIndex++ >= failureIndex)
+      if (/^(INSERT|DELETE)/.test(sql) && writeIndex++ >= failureIndex) {
         throw new Error('disk I/O error');
+      }
     });
     await runCheckedSync();
     device.storage.clearFailures();

@@ -19,8 +19,9 @@ export function createWriteLog() {
     },
     settleWrites(deviceIndex: number, timeState: 'known' | 'unknown') {
       for (const write of writes) {
-        if (write.deviceIndex === deviceIndex && write.timeState === 'unsynced')
+        if (write.deviceIndex === deviceIndex && write.timeState === 'unsynced') {
           write.timeState = timeState;
+        }
       }
     },
     listRecords: () => writes.map(({ record }) => record),

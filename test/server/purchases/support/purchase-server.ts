@@ -1,7 +1,7 @@
 import type { ClaimResponse, PurchaseClaim, PurchasesResponse } from '@well/domain/purchases';
 import { pino } from 'pino';
 import type { TestServerOptions } from '../../../support/test-server.ts';
-import { startServer } from '../../support/account-context.ts';
+import { startServer } from '../../support/start-server.ts';
 
 export const CLAIM_TIME = '2026-06-01T00:00:00.000Z';
 export const RECHECK_TIME = '2026-06-02T00:00:00.000Z';

@@ -1,41 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { SessionTokens } from '@well/domain/accounts';
 import type { CollectionName, PushResponse } from '@well/domain/sync';
-import { pino } from 'pino';
 import sharp from 'sharp';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 import { buildMeasurement, buildWell } from '../../support/factories.ts';
-import {
-  createTestServer,
-  type TestServer,
-  type TestServerOptions,
-} from '../../support/test-server.ts';
-
-export const DAY_MS = 86_400_000;
-
-export async function createTemporaryDirectory(): Promise<string> {
-  const directory = await mkdtemp(join(tmpdir(), 'well-accounts-'));
-  onTestFinished(() => rm(directory, { recursive: true, force: true }));
-  return directory;
-}
-
-export async function startServer(options?: TestServerOptions): Promise<TestServer> {
-  const server = await createTestServer(options);
-  onTestFinished(server.dispose);
-  return server;
-}
-
-export function createRecordingLogger() {
-  const logEntries: unknown[] = [];
-  const logger = pino(
-    { base: null, timestamp: false },
-    { write: (line) => logEntries.push(JSON.parse(line)) },
-  );
-  return { logger, logEntries };
-}
+import { type TestServer } from '../../support/test-server.ts';
 
 export async function sendRequest(
   server: TestServer,
@@ -93,15 +62,4 @@ export async function createAccountWithData(server: TestServer, subject: string)
   const photoPath = `/photos/${photo.id}`;
   expect((await sendRequest(server, account, photoPath, { method: 'PUT', body })).status).toBe(200);
   return { ...account, well, photo, photoPath };
-}
-
-/** Lists the files below directory whose path or bytes contain text. */
-export async function findFilesContaining(directory: string, text: string): Promise<string[]> {
-  const paths: string[] = [];
-  for (const entry of await readdir(directory, { recursive: true, withFileTypes: true })) {
-    const path = join(entry.parentPath, entry.name);
-    if (entry.isFile() && (path.includes(text) || (await readFile(path)).includes(text)))
-      paths.push(path);
-  }
-  return paths;
 }
