@@ -3,7 +3,10 @@ import type { KnipConfig } from 'knip';
 const config: KnipConfig = {
   ignoreExportsUsedInFile: { type: true },
   // These files must load the same copy of a library as the production workspace that declares it.
-  ignoreIssues: { '{benchmarks,dev,test}/**': ['unlisted'], 'jest.config.js': ['unlisted'] },
+  ignoreIssues: {
+    '{benchmarks,dev,scripts,test}/**': ['unlisted'],
+    'jest.config.js': ['unlisted'],
+  },
   workspaces: {
     '.': {
       entry: ['dev/server.ts', 'benchmarks/*.ts', 'benchmarks/server/*.ts'],

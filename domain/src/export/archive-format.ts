@@ -1,28 +1,10 @@
-import type { Schema } from 'yup';
-import {
-  measurementSchema,
-  photoSchema,
-  pumpingTestSchema,
-  serviceEventSchema,
-  wellSchema,
-  type RecordMetadata,
-  type Settings,
-} from '../records/index.ts';
-import { COLLECTION_NAMES, settingRecordSchema, type CollectionName } from '../sync/index.ts';
+import type { RecordMetadata, Settings } from '../records/index.ts';
+import { COLLECTION_NAMES, type CollectionName } from '../sync/index.ts';
 
 export const FORMAT_NAME = 'well-water-diagnostics-archive';
 export const FORMAT_VERSION = 1;
 export const MANIFEST_PATH = 'manifest.json';
 export const DEVICE_SETTINGS_PATH = 'device-settings.json';
-
-export const RECORD_SCHEMAS: Record<CollectionName, Schema<RecordMetadata>> = {
-  wells: wellSchema,
-  measurements: measurementSchema,
-  serviceEvents: serviceEventSchema,
-  pumpingTests: pumpingTestSchema,
-  photos: photoSchema,
-  settings: settingRecordSchema,
-};
 
 /** An allowlist: a file must never give consent or switch on a privacy setting. */
 export const RESTORABLE_SETTINGS: (keyof Settings)[] = [

@@ -1,13 +1,12 @@
 import { sum } from 'd3-array';
 import { array, object, string } from 'yup';
-import { COLLECTION_NAMES, type CollectionName } from '../sync/index.ts';
+import { COLLECTION_NAMES, RECORD_SCHEMAS, type CollectionName } from '../sync/index.ts';
 import { ArchiveError } from './archive-error.ts';
 import {
   createEmptyRecords,
   DEVICE_SETTINGS_PATH,
   getPagePath,
   getPhotoPath,
-  RECORD_SCHEMAS,
   RESTORABLE_SETTINGS,
   type ArchiveContent,
   type ArchivedRecord,

@@ -1,3 +1,4 @@
+export * from './collections.ts';
 export * from './compare-versions.ts';
 export * from './protocol.ts';
 export * from './setting-record.ts';

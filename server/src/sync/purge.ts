@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { COLLECTION_NAMES, type CollectionName } from '@well/domain/sync';
+import { belongsToWell, COLLECTION_NAMES, type CollectionName } from '@well/domain/sync';
 import type { Transaction } from 'kysely';
 import type { DatabaseSchema } from '../database/schema.ts';
 import { truncateWal } from '../database/truncate-wal.ts';
@@ -7,7 +7,6 @@ import { DAY_MS } from '../durations.ts';
 import { deletePhotoFile } from '../photos/storage.ts';
 import type { Services } from '../services.ts';
 import { getNextChangeTimestamp } from './change-timestamps.ts';
-import { belongsToWell } from './collections.ts';
 import type { RecordKey } from './tables.ts';
 
 const RETENTION_MS = 30 * DAY_MS;

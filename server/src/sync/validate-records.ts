@@ -1,7 +1,6 @@
 import type { RecordMetadata } from '@well/domain/records';
-import type { CollectionName } from '@well/domain/sync';
+import { RECORD_SCHEMAS, type CollectionName } from '@well/domain/sync';
 import { ValidationError } from 'yup';
-import { RECORD_SCHEMAS } from './collections.ts';
 
 /** yup quotes the invalid value, which can be as long as the request body. */
 const MAX_MESSAGE_LENGTH = 200;

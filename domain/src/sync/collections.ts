@@ -1,15 +1,17 @@
+import type { AnyObjectSchema, Schema } from 'yup';
 import {
   measurementSchema,
   photoSchema,
   pumpingTestSchema,
   serviceEventSchema,
   wellSchema,
-} from '@well/domain/records';
-import { settingRecordSchema, type CollectionName } from '@well/domain/sync';
-import type { AnyObjectSchema } from 'yup';
+  type RecordMetadata,
+} from '../records/index.ts';
+import type { CollectionName } from './protocol.ts';
+import { settingRecordSchema } from './setting-record.ts';
 
-/** A new collection needs an entry here and a migration that creates its table. */
-export const RECORD_SCHEMAS: Record<CollectionName, AnyObjectSchema> = {
+/** A new collection needs an entry here and a server migration that creates its table. */
+export const RECORD_SCHEMAS: Record<CollectionName, Schema<RecordMetadata> & AnyObjectSchema> = {
   wells: wellSchema,
   measurements: measurementSchema,
   serviceEvents: serviceEventSchema,
