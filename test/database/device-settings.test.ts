@@ -1,6 +1,11 @@
 import { firstValueFrom } from 'rxjs';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import type { Database } from '../../mobile/src/database/types.ts';
+import {
+  exportArchive,
+  insertFullWell,
+  restoreArchive,
+} from '../export/support/archive-actions.ts';
 import { createDatabaseTestContext, type DatabaseTestContext } from '../support/test-database.ts';
 
 let context: DatabaseTestContext;
@@ -55,4 +60,15 @@ it('adds the reminders of the guest to those of the account', async () => {
   const { reminders } = await readSettings(await context.openDatabase('owner'));
 
   expect(reminders).toMatchObject([{ wellId: 'account-well' }, { wellId: 'guest-well' }]);
+});
+
+it('omits reminders from an archive', async () => {
+  const { well } = await insertFullWell(database);
+  await database.deviceSettings.setReminder(well.id, 'monthly');
+  const archive = await exportArchive(database);
+  await database.deviceSettings.setReminder(well.id, undefined);
+
+  await restoreArchive(database, archive);
+
+  expect((await readSettings(database)).reminders).toEqual([]);
 });
