@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { ARCHIVE_LIMITS, createEmptyRecords, readArchive, writeArchive } from '@well/domain/export';
+import { ARCHIVE_LIMITS, readArchive, writeArchive } from '@well/domain/export';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, it, vi } from 'vitest';
-import { buildMeasurement, buildWell, generateSequentialId } from '../support/factories.ts';
+import { buildMeasurement, buildWell } from '../support/factories.ts';
 import { buildArchive, parseArchive } from './support/archive-actions.ts';
+import { buildPhotoRecords } from './support/photo-records.ts';
 
 /** Written by format version 1. Never regenerate it: users hold such files. */
 const FIXTURE = readFileSync(`${import.meta.dirname}/fixtures/version-1.zip`);
@@ -27,20 +28,6 @@ function corruptPhoto(): Buffer {
   const bytes = Buffer.from(FIXTURE);
   bytes.write('X', bytes.indexOf('JPEG bytes'));
   return bytes;
-}
-
-function buildPhotoRecords(photoCount: number) {
-  const well = buildWell();
-  const { id: wellId, updatedAt, writeId } = well;
-  const photos = Array.from({ length: photoCount }, () => ({
-    id: generateSequentialId(),
-    wellId,
-    updatedAt,
-    writeId,
-    deleted: false,
-    takenAt: updatedAt,
-  }));
-  return { ...createEmptyRecords(), wells: [well], photos };
 }
 
 it('reads format version 1', async () => {
