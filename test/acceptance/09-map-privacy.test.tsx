@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { createSyncFn } from 'synckit';
 import { createAccountOptions, sendFromOtherDevice } from '../support/account-options.ts';
 import { buildWell, buildWellContent } from '../support/factories.ts';
 import { renderApp } from '../support/render-app.tsx';
+import { callServerWorker } from '../support/server-worker-client.ts';
 
 const SITE = { lat: 52.20534, lon: 0.12181 };
-
-// synckit keeps one worker per path, so this is the server of createAccountOptions.
-const callServerWorker = createSyncFn(require.resolve('../support/server-worker.ts'));
 
 function pushRecord(subject: string, collection: string, record: object) {
   const json = { collection, records: [record] };

@@ -1,16 +1,11 @@
-import path from 'node:path';
 import type { SignInResponse } from '@well/domain/accounts';
-import { createSyncFn } from 'synckit';
 import type { ServerConnection } from '../../mobile/src/platform/services.ts';
 import { createApiClient, type ApiRequest } from '../../mobile/src/sync/api-client.ts';
 import { loadSessionStore } from '../../mobile/src/sync/session/session-store.ts';
 import { createMemorySecureStore } from './memory-secure-store.ts';
 import { closeApp } from './render-app.tsx';
+import { callServerWorker } from './server-worker-client.ts';
 
-// A call blocks until the worker answers, so a fake timer cannot expire during a request.
-const callServerWorker = createSyncFn(path.join(__dirname, 'server-worker.ts'), {
-  tsRunner: 'node',
-});
 let isServerStarted = false;
 
 afterEach(async () => {

@@ -1,16 +1,10 @@
-import path from 'node:path';
 import { act, screen } from '@testing-library/react-native';
-import { createSyncFn } from 'synckit';
 import { pressButton } from './screen-actions.ts';
+import { callServerWorker } from './server-worker-client.ts';
 
 export const BANNER_TEXT = 'Ad placeholder';
 export const BUY_LABEL = 'Remove ads for $4.99';
 export const CONFIRMED_TEXT = 'Thank you for supporting the app.';
-
-// synckit caches one worker per path, so this reaches the server of account-options.ts.
-const callServerWorker = createSyncFn(path.join(__dirname, 'server-worker.ts'), {
-  tsRunner: 'node',
-});
 
 export function refundToken(purchaseToken: string) {
   callServerWorker('refundToken', purchaseToken);

@@ -1,6 +1,5 @@
 // Runs the real server in a worker thread, outside of Jest's React Native module system.
 import { runAsWorker } from 'synckit';
-import { insertSampleRegion } from '../../dev/server-fakes/sample-region.ts';
 import { createTestServer, type TestServer } from './test-server.ts';
 
 let server: TestServer;
@@ -11,11 +10,9 @@ const COMMANDS = {
   },
   stopServer: () => server.dispose(),
   setCurrentTime: (time: string) => server.setCurrentTime(time),
-  insertSampleRegion: () => insertSampleRegion(server.services),
   recomputeMapCells: () => server.recomputeMapCells(),
   refundToken: (purchaseToken: string) => server.refundToken(purchaseToken),
   setStoreOutage: (isEnabled: boolean) => server.setStoreOutage(isEnabled),
-  recheckPurchases: () => server.recheckPurchases(),
   async sendRequest(url: string, init: RequestInit) {
     const response = await server.app.request(url, init);
     return { status: response.status, body: await response.arrayBuffer() };
