@@ -9,7 +9,8 @@ import { createFakeAudio } from '../fakes/fake-audio.ts';
 import { createFakeLocation } from '../fakes/fake-location.ts';
 import { createFakeNetwork } from '../fakes/fake-network.ts';
 import { createFakePurchases } from '../fakes/fake-purchases.ts';
-import { createFakeIdTokenRequester, injectOfflineFailures } from '../fakes/fake-sign-in.ts';
+import { createFakeIdTokenRequester } from '../fakes/fake-sign-in.ts';
+import { injectOfflineFailures } from '../fakes/offline-failures.ts';
 import { persistStoreAccount } from '../fakes/persist-store-account.ts';
 import { injectWriteFailures } from '../fakes/write-failures.ts';
 
