@@ -1,4 +1,4 @@
-import type { ReminderInterval } from '@well/domain/export';
+import type { ReminderInterval } from '@well/domain/reminders';
 import { format } from 'date-fns/format';
 import { range, sumBy } from 'es-toolkit';
 import { expect, it } from 'vitest';

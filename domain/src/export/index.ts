@@ -8,12 +8,8 @@ export {
   type ProgressListener,
 } from './archive-format.ts';
 export { ARCHIVE_LIMITS } from './archive-limits.ts';
+export { archivedSettingsSchema } from './archived-settings-schema.ts';
 export type { CsvOptions } from './csv-columns.ts';
-export {
-  deviceSettingsSchema,
-  type Reminder,
-  type ReminderInterval,
-} from './device-settings-schema.ts';
 export { formatMeasurementsCsv, formatServiceEventsCsv } from './log-csv.ts';
 export * from './pumping-tests-csv.ts';
 export * from './read-archive.ts';

@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import { array, object, string } from 'yup';
+import { array, object, string, type Schema } from 'yup';
 import { COLLECTION_NAMES, RECORD_SCHEMAS, type CollectionName } from '../sync/index.ts';
 import { ArchiveError } from './archive-error.ts';
 import {
@@ -13,7 +13,7 @@ import {
   type ArchivedRecords,
   type ProgressListener,
 } from './archive-format.ts';
-import { archivedSettingsSchema } from './device-settings-schema.ts';
+import { archivedSettingsSchema } from './archived-settings-schema.ts';
 import { readJsonEntry } from './read-json-entry.ts';
 import { readManifest } from './read-manifest.ts';
 import type { RandomAccessFile } from './zip-directory.ts';
@@ -23,10 +23,11 @@ const pageSchema = array().required().strict();
 const restorableSettingSchema = object({ id: string().required().oneOf(RESTORABLE_SETTINGS) });
 
 function parsePage(name: CollectionName, json: unknown): ArchivedRecord[] {
+  const recordSchema: Schema<ArchivedRecord> = RECORD_SCHEMAS[name];
   const items: unknown[] = pageSchema.validateSync(json);
   return items
     .filter((item) => name !== 'settings' || restorableSettingSchema.isValidSync(item))
-    .map((item) => RECORD_SCHEMAS[name].validateSync(item));
+    .map((item) => recordSchema.validateSync(item));
 }
 
 function assertConsistentRecords(records: ArchivedRecords): void {

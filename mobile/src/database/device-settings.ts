@@ -1,4 +1,5 @@
-import { deviceSettingsSchema, type ReminderInterval } from '@well/domain/export';
+import { archivedSettingsSchema } from '@well/domain/export';
+import { remindersSchema, type ReminderInterval } from '@well/domain/reminders';
 import { unionBy } from 'es-toolkit';
 import type { RxDatabase } from 'rxdb';
 import { map, startWith, switchMap, type Observable } from 'rxjs';
@@ -9,6 +10,8 @@ import type { DeviceSettings, DeviceSettingsDocument } from './schemas.ts';
 import { validateFields } from './validation.ts';
 
 const DOCUMENT_ID = 'settings';
+
+const deviceSettingsSchema = archivedSettingsSchema.shape({ reminders: remindersSchema });
 
 export type DeviceSettingsRepository = {
   observe: () => Observable<DeviceSettings>;

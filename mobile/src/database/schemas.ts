@@ -1,4 +1,4 @@
-import type { Reminder } from '@well/domain/export';
+import type { Reminder } from '@well/domain/reminders';
 import type { RecordMetadata } from '@well/domain/records';
 import type { WellSummary } from '@well/domain/summary';
 import type { CollectionName } from '@well/domain/sync';

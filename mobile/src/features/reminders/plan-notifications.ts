@@ -1,4 +1,4 @@
-import type { Reminder } from '@well/domain/export';
+import type { Reminder } from '@well/domain/reminders';
 import type { Well } from '@well/domain/records';
 import type { WellListItem } from '../../database/types.ts';
 import type { LocalNotification } from '../../platform/services.ts';

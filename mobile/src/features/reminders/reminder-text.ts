@@ -1,4 +1,4 @@
-import type { ReminderInterval } from '@well/domain/export';
+import type { ReminderInterval } from '@well/domain/reminders';
 import { formatLocalTimestamp } from '@well/domain/records';
 import type { Formatter } from '@well/domain/units';
 

@@ -1,4 +1,4 @@
-import type { ReminderInterval } from '@well/domain/export';
+import type { ReminderInterval } from '@well/domain/reminders';
 import { addMonths } from 'date-fns/addMonths';
 import { set } from 'date-fns/set';
 

@@ -1,4 +1,4 @@
-import type { ReminderInterval } from '@well/domain/export';
+import type { ReminderInterval } from '@well/domain/reminders';
 import { useMemo } from 'react';
 import { useDatabase } from '../../database/database-context.ts';
 import { useServices } from '../../platform/services-context.ts';

@@ -1,9 +1,4 @@
-import { array, object, string } from 'yup';
-
-const REMINDER_INTERVALS = ['monthly', 'quarterly'] as const;
-
-export type ReminderInterval = (typeof REMINDER_INTERVALS)[number];
-export type Reminder = { wellId: string; interval: ReminderInterval };
+import { object, string } from 'yup';
 
 const IMAGE_PREFIX_PATTERN = /^data:image\/(png|jpeg);base64,/;
 
@@ -23,12 +18,3 @@ export const archivedSettingsSchema = object({
 })
   .noUnknown()
   .strict();
-
-export const deviceSettingsSchema = archivedSettingsSchema.shape({
-  reminders: array(
-    object({
-      wellId: string().required(),
-      interval: string().oneOf(REMINDER_INTERVALS).required(),
-    }).noUnknown(),
-  ),
-});
