@@ -1,4 +1,4 @@
-import { computeCasingVolumeL } from '../geometry/index.ts';
+import { computeCasingAreaM2 } from '../pumping-test/index.ts';
 import {
   listPumpingReadings,
   listRecoveryReadings,
@@ -45,7 +45,7 @@ function getCurrentPhase(test: TestProgress): Phase | undefined {
 
 /** The level cannot move faster than the pump empties the casing. */
 function canFollowStart(test: TestProgress, phase: Phase, level: TimedLevel): boolean {
-  const casingAreaM2 = computeCasingVolumeL(test.casingDiameterMm, 1) / 1000;
+  const casingAreaM2 = computeCasingAreaM2(test.casingDiameterMm);
   const maxRateMPerS = (FLOW_SAFETY_FACTOR * test.flowM3h) / 3600 / casingAreaM2;
   const maxChangeM = maxRateMPerS * (level.elapsedS - phase.observedS) + TOLERANCE_M;
   const changeM = phase.direction * (level.levelM - phase.startLevelM);

@@ -1,5 +1,5 @@
 import { max } from 'd3-array';
-import { computeCasingVolumeL } from '../geometry/index.ts';
+import { computeCasingAreaM2 } from './casing-area.ts';
 import { divideByDrawdown } from '../yield/index.ts';
 import { estimateStraightLineStartS, fitCooperJacob, fitTheisRecovery } from './fit-methods.ts';
 import { analyzeInflow } from './inflow.ts';
@@ -19,7 +19,7 @@ function validateInput({ readings, ...parameters }: AnalysisInput): void {
   }
   if (parameters.flowM3h === 0) throw new RangeError('flowM3h must be positive, received 0');
   const index = readings.findIndex(
-    ({ elapsedS, drawdownM }) => !Number.isFinite(elapsedS + drawdownM),
+    ({ elapsedS, drawdownM }) => !Number.isFinite(elapsedS) || !Number.isFinite(drawdownM),
   );
   if (index >= 0)
     throw new RangeError(`readings[${index}] must have a finite elapsedS and drawdownM`);
@@ -57,7 +57,7 @@ export function analyzePumpingTest(input: AnalysisInput): PumpingTestAnalysis {
   const pumpingReadings = readings.filter(({ elapsedS }) => elapsedS <= pumpingDurationS);
   const recoveryReadings = readings.slice(pumpingReadings.length);
 
-  const casingAreaM2 = computeCasingVolumeL(casingDiameterMm, 1) / 1000;
+  const casingAreaM2 = computeCasingAreaM2(casingDiameterMm);
   const drainedVolumeM3 =
     casingAreaM2 * Math.max(0, max(readings, ({ drawdownM }) => drawdownM) ?? 0);
   const casingStorageDurationS = ((CASING_VOLUME_COUNT * drainedVolumeM3) / flowM3h) * 3600;

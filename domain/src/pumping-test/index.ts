@@ -1,4 +1,5 @@
 export { analyzePumpingTest } from './analyze-pumping-test.ts';
+export { computeCasingAreaM2 } from './casing-area.ts';
 export { correctReading } from './correct-reading.ts';
 export { COMPLETE_RECOVERY_RATIO } from './recovery.ts';
 export type * from './types.ts';

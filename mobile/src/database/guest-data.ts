@@ -1,6 +1,7 @@
 import type { RecordMetadata } from '@well/domain/records';
 import { COLLECTION_NAMES, compareVersions, type CollectionName } from '@well/domain/sync';
-import { batchArray, type RxDatabase } from 'rxdb';
+import { chunk, uniq } from 'es-toolkit';
+import type { RxDatabase } from 'rxdb';
 import type { PhotoDirectory } from '../platform/photos/types.ts';
 import {
   getRecordStore,
@@ -39,7 +40,7 @@ async function copySettings(documents: RecordDocument[], account: Replica): Prom
 
 async function copyRecords(name: CollectionName, documents: RecordDocument[], account: Replica) {
   const store = getRecordStore(account.stores, name);
-  for (const batch of batchArray(documents, BATCH_SIZE)) {
+  for (const batch of chunk(documents, BATCH_SIZE)) {
     const storedById = await findDocumentMap(
       store,
       batch.map(({ id }) => id),
@@ -50,7 +51,7 @@ async function copyRecords(name: CollectionName, documents: RecordDocument[], ac
         ({ document, previous }) =>
           !previous || compareVersions(document.record, previous.record) > 0,
       );
-    await account.summaryCache.invalidateSummaries([...new Set(batch.map(({ wellId }) => wellId))]);
+    await account.summaryCache.invalidateSummaries(uniq(batch.map(({ wellId }) => wellId)));
     await store.writeDocuments(writes);
   }
 }

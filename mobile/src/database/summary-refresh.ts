@@ -1,4 +1,4 @@
-import { batchArray } from 'rxdb';
+import { chunk } from 'es-toolkit';
 import {
   catchError,
   concatMap,
@@ -25,7 +25,7 @@ export function refreshStaleSummaries(
   logError: Services['logError'],
 ): Observable<void> {
   return from(writeQueue.runTask(findStaleWellIds)).pipe(
-    concatMap((wellIds) => batchArray(wellIds, BATCH_SIZE)),
+    concatMap((wellIds) => chunk(wellIds, BATCH_SIZE)),
     concatMap((batch) => writeQueue.runTask(() => refreshSummaries(batch)).catch(logError)),
     catchError((error: unknown) => {
       logError(error);

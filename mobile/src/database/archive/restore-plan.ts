@@ -62,17 +62,17 @@ export async function planRestore(
     if (collectionName === 'wells') targetWellIds = targetIds;
 
     for (const source of records) {
-      const record = { ...source, id: targetIds.get(source.id) ?? source.id };
+      let record = { ...source, id: targetIds.get(source.id) ?? source.id };
       const previous = documentsById.get(record.id);
       const action = selectAction(record, previous?.record, currentTimeMs);
-      const localVersion = previous ?? documentsById.get(source.id);
+      const localDocument = previous ?? documentsById.get(source.id);
       // A restore must not put a well on the map that the user has taken off it.
-      if (isExcludedFromMap(localVersion?.record) && !isExcludedFromMap(record)) {
-        Object.assign(
-          record,
-          { excludeFromMap: true },
-          recordClock.stampWrite(localVersion).version,
-        );
+      if (isExcludedFromMap(localDocument?.record) && !isExcludedFromMap(record)) {
+        const exclusion = {
+          excludeFromMap: true,
+          ...recordClock.stampWrite(localDocument).version,
+        };
+        record = { ...record, ...exclusion };
       }
       steps.push({ collectionName, action, sourceId: source.id, record, previous });
     }

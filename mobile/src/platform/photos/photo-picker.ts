@@ -19,7 +19,7 @@ function getWellIdFile(): File {
   return new File(Paths.document, 'photo-picker-well-id.txt');
 }
 
-function toPickedImages({ assets }: ImagePickerResult): PickedImage[] {
+function convertToPickedImages({ assets }: ImagePickerResult): PickedImage[] {
   return (assets ?? []).map(({ uri, exif }) => ({
     uri,
     takenAt: parseExifTimestamp(exif?.DateTimeOriginal),
@@ -39,14 +39,14 @@ export const photoPicker: PhotoPicker = {
             allowsMultipleSelection: true,
             selectionLimit: MAX_SELECTION_COUNT,
           });
-    return toPickedImages(result);
+    return convertToPickedImages(result);
   },
 
   async pickSingleImage() {
     // Without the file, recoverSelection does not add this image to the last well.
     const wellIdFile = getWellIdFile();
     if (wellIdFile.exists) wellIdFile.delete();
-    return toPickedImages(await launchImageLibraryAsync(PICKER_OPTIONS))[0];
+    return convertToPickedImages(await launchImageLibraryAsync(PICKER_OPTIONS))[0];
   },
 
   async recoverSelection() {
@@ -54,6 +54,6 @@ export const photoPicker: PhotoPicker = {
     if (result === null || !getWellIdFile().exists) return undefined;
     if ('code' in result)
       throw new Error(`The picker failed with ${result.code}: ${result.message}`);
-    return { wellId: await getWellIdFile().text(), images: toPickedImages(result) };
+    return { wellId: await getWellIdFile().text(), images: convertToPickedImages(result) };
   },
 };
