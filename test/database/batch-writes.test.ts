@@ -7,18 +7,18 @@ import { createDatabaseTestContext, type DatabaseTestContext } from '../support/
 
 const RECORD_COUNT = BATCH_SIZE + 1;
 
-let context: DatabaseTestContext;
+let testContext: DatabaseTestContext;
 let database: Database;
 let wellId: string;
 let contents: ReturnType<typeof buildMeasurementContent>[];
 
 beforeEach(async () => {
-  context = createDatabaseTestContext();
-  database = await context.openDatabase();
+  testContext = createDatabaseTestContext();
+  database = await testContext.openDatabase();
   wellId = (await database.wells.insert(buildWellContent())).id;
   contents = Array.from({ length: RECORD_COUNT }, () => buildMeasurementContent({ wellId }));
 });
-afterEach(() => context.dispose());
+afterEach(() => testContext.dispose());
 
 it('runs timers between batches', async () => {
   const events: string[] = [];
@@ -58,7 +58,7 @@ it('has reported exactly the stored ids when a later batch fails', async () => {
 
   const insertion = database.measurements.insertInBatches(contents, (ids) => {
     reportedIds.push(...ids);
-    context.failStatements();
+    testContext.failStatements();
   });
 
   await expect(insertion).rejects.toThrow('disk I/O error');
@@ -71,4 +71,20 @@ it('rejects records of a deleted well', async () => {
   await database.wells.markDeleted(wellId);
 
   await expect(database.measurements.insertInBatches(contents)).rejects.toThrow('deleted well');
+});
+
+it('marks only the given records as deleted', async () => {
+  const [expected, ...others] = await database.measurements.insertMany(contents.slice(0, 3));
+
+  await database.measurements.markManyDeleted(others.map(({ id }) => id));
+
+  expect(await firstValueFrom(database.measurements.observeByWell(wellId))).toEqual([expected]);
+});
+
+it('ignores an unknown id in a deletion', async () => {
+  const [expected, deleted] = await database.measurements.insertMany(contents.slice(0, 2));
+
+  await database.measurements.markManyDeleted([deleted!.id, 'unknown']);
+
+  expect(await firstValueFrom(database.measurements.observeByWell(wellId))).toEqual([expected]);
 });

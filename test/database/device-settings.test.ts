@@ -8,14 +8,14 @@ import {
 } from '../export/support/archive-actions.ts';
 import { createDatabaseTestContext, type DatabaseTestContext } from '../support/test-database.ts';
 
-let context: DatabaseTestContext;
+let testContext: DatabaseTestContext;
 let database: Database;
 
 beforeEach(async () => {
-  context = createDatabaseTestContext();
-  database = await context.openDatabase();
+  testContext = createDatabaseTestContext();
+  database = await testContext.openDatabase();
 });
-afterEach(() => context.dispose());
+afterEach(() => testContext.dispose());
 
 const LOGO = { reportLogoDataUri: 'data:image/png;base64,AAAA' };
 const readSettings = ({ deviceSettings }: Database) => firstValueFrom(deviceSettings.observe());
@@ -23,8 +23,8 @@ const readSettings = ({ deviceSettings }: Database) => firstValueFrom(deviceSett
 it('moves the logo of the guest into the account', async () => {
   await database.deviceSettings.update(LOGO);
 
-  expect(await readSettings(await context.openDatabase('owner'))).toEqual(LOGO);
-  expect(await readSettings(await context.openDatabase())).toEqual({});
+  expect(await readSettings(await testContext.openDatabase('owner'))).toEqual(LOGO);
+  expect(await readSettings(await testContext.openDatabase())).toEqual({});
 });
 
 it('removes a setting whose value is undefined', async () => {
@@ -54,10 +54,12 @@ it('replaces the reminder of one well and keeps the others', async () => {
 });
 
 it('adds the reminders of the guest to those of the account', async () => {
-  await (await context.openDatabase('owner')).deviceSettings.setReminder('account-well', 'monthly');
-  await (await context.openDatabase()).deviceSettings.setReminder('guest-well', 'quarterly');
+  await (
+    await testContext.openDatabase('owner')
+  ).deviceSettings.setReminder('account-well', 'monthly');
+  await (await testContext.openDatabase()).deviceSettings.setReminder('guest-well', 'quarterly');
 
-  const { reminders } = await readSettings(await context.openDatabase('owner'));
+  const { reminders } = await readSettings(await testContext.openDatabase('owner'));
 
   expect(reminders).toMatchObject([{ wellId: 'account-well' }, { wellId: 'guest-well' }]);
 });

@@ -5,12 +5,12 @@ import { buildFinishedTest, buildFinishedTestContent } from '../support/finished
 import { createDatabaseTestContext } from '../support/test-database.ts';
 
 async function insertGuestTest(overrides = {}) {
-  const context = createDatabaseTestContext();
-  onTestFinished(context.dispose);
-  const database = await context.openDatabase();
+  const testContext = createDatabaseTestContext();
+  onTestFinished(testContext.dispose);
+  const database = await testContext.openDatabase();
   const well = await database.wells.insert(buildWellContent());
   const test = await database.pumpingTests.insert(buildFinishedTestContent(well.id, overrides));
-  return { context, database, test };
+  return { testContext, database, test };
 }
 
 it('keeps every reading of concurrent updates', async () => {
@@ -30,9 +30,9 @@ it('keeps every reading of concurrent updates', async () => {
 });
 
 it("moves the guest's pumping test into the account", async () => {
-  const { context, test } = await insertGuestTest();
+  const { testContext, test } = await insertGuestTest();
 
-  const account = await context.openDatabase('user-1');
+  const account = await testContext.openDatabase('user-1');
 
   expect(await firstValueFrom(account.pumpingTests.observeById(test.id))).toEqual(test);
 });

@@ -92,17 +92,23 @@ it('keeps the records of a restored well', async () => {
   expect(isInFile(id)).toBe(true);
 });
 
-it('logs an interrupted purge and completes it after the next start', async () => {
-  await insertMeasurement();
-  await markDeleted('wells', well.id);
-  testContext.failStatements(/^DELETE.*measurements/);
-  await runPurge(RETENTION_MS);
-  testContext.clearFailures();
+describe('a restart after an interrupted purge', () => {
+  beforeEach(async () => {
+    await insertMeasurement();
+    await markDeleted('wells', well.id);
+    testContext.failStatements(/^DELETE.*measurements/);
+    await runPurge(RETENTION_MS);
+    testContext.clearFailures();
+    await runPurge(RETENTION_MS);
+  });
 
-  await runPurge(RETENTION_MS);
+  it('has logged the failure once', () => {
+    expect(testContext.loggedErrors).toHaveLength(1);
+  });
 
-  expect(testContext.loggedErrors).toHaveLength(1);
-  expect(isInFile(well.id)).toBe(false);
+  it('completes the purge', () => {
+    expect(isInFile(well.id)).toBe(false);
+  });
 });
 
 describe('photo files', () => {

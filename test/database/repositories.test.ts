@@ -67,12 +67,19 @@ describe('update', () => {
     expect((await database.wells.update(well.id, { name: 'Barn' })).writeId).not.toBe(well.writeId);
   });
 
-  it('removes an undefined field and keeps an absent one', async () => {
-    await database.wells.update(well.id, { notes: 'Locked cap', pumpIntakeM: 0 });
+  it('removes a field whose value is undefined', async () => {
+    await database.wells.update(well.id, { notes: 'Locked cap' });
 
     await database.wells.update(well.id, { notes: undefined });
 
     expect(await readWell()).not.toHaveProperty('notes');
+  });
+
+  it('keeps a field whose key is absent', async () => {
+    await database.wells.update(well.id, { pumpIntakeM: 0 });
+
+    await database.wells.update(well.id, { notes: undefined });
+
     expect(await readWell()).toHaveProperty('pumpIntakeM', 0);
   });
 

@@ -1,6 +1,6 @@
 import type { Measurement, Well } from '@well/domain/records';
 import { firstValueFrom } from 'rxjs';
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import type { Database, WellListItem } from '../../mobile/src/database/types.ts';
 import { buildMeasurementContent, buildWellContent } from '../support/factories.ts';
 import { createDatabaseTestContext, type DatabaseTestContext } from '../support/test-database.ts';
@@ -116,15 +116,23 @@ it.each([
   expect(lists).toHaveLength(expectedEmissionCount);
 });
 
-it('logs a failed background refresh and retries it', async () => {
-  testContext.setCurrentTime('2026-07-01T12:00:00Z');
-  testContext.failStatements();
-  const lists = collectWellLists();
-  await vi.advanceTimersByTimeAsync(POLL_INTERVAL_MS / 2);
-  testContext.clearFailures();
+describe('a failed background refresh', () => {
+  let lists: WellListItem[][];
 
-  await vi.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
+  beforeEach(async () => {
+    testContext.setCurrentTime('2026-07-01T12:00:00Z');
+    testContext.failStatements();
+    lists = collectWellLists();
+    await vi.advanceTimersByTimeAsync(POLL_INTERVAL_MS / 2);
+    testContext.clearFailures();
+    await vi.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
+  });
 
-  expect(testContext.loggedErrors).toHaveLength(1);
-  expect(lists).toHaveLength(2);
+  it('is logged once', () => {
+    expect(testContext.loggedErrors).toHaveLength(1);
+  });
+
+  it('is retried at the next poll', () => {
+    expect(lists).toHaveLength(2);
+  });
 });

@@ -9,9 +9,9 @@ import { createDatabaseTestContext } from '../support/test-database.ts';
 import { exportArchive, restoreArchive } from './support/archive-actions.ts';
 
 function openEmptyDatabase() {
-  const context = createDatabaseTestContext();
-  onTestFinished(context.dispose);
-  return context.openDatabase();
+  const testContext = createDatabaseTestContext();
+  onTestFinished(testContext.dispose);
+  return testContext.openDatabase();
 }
 
 function exportCsvRows() {

@@ -19,24 +19,24 @@ import { countRecords, FULL_WELL_COUNTS } from './support/count-records.ts';
 
 const LOGO = { reportLogoDataUri: 'data:image/png;base64,AAAA' };
 
-let context: DatabaseTestContext;
+let testContext: DatabaseTestContext;
 let database: Database;
 let original: Awaited<ReturnType<typeof insertFullWell>>;
 let archive: Buffer;
 
 beforeEach(async () => {
-  context = createDatabaseTestContext();
-  database = await context.openDatabase();
+  testContext = createDatabaseTestContext();
+  database = await testContext.openDatabase();
   original = await insertFullWell(database);
   archive = await exportArchive(database);
-  context.setCurrentTime('2026-06-20T12:00:00Z');
+  testContext.setCurrentTime('2026-06-20T12:00:00Z');
 });
-afterEach(() => context.dispose());
+afterEach(() => testContext.dispose());
 
 async function switchToEmptyDevice() {
-  await context.dispose();
-  context = createDatabaseTestContext();
-  database = await context.openDatabase();
+  await testContext.dispose();
+  testContext = createDatabaseTestContext();
+  database = await testContext.openDatabase();
 }
 
 const listWells = async () => (await readExportRecords(database)).wells;
@@ -142,10 +142,10 @@ it.each(['wells', 'measurements', 'photos'])(
   'completes a restore that failed at %s',
   async (name) => {
     await database.wells.markDeleted(original.well.id);
-    context.failStatements(new RegExp(`^INSERT OR REPLACE INTO "${name}-`));
+    testContext.failStatements(new RegExp(`^INSERT OR REPLACE INTO "${name}-`));
     await expect(restoreArchive(database, archive)).rejects.toThrow('disk I/O error');
-    context.clearFailures();
-    database = await context.openDatabase();
+    testContext.clearFailures();
+    database = await testContext.openDatabase();
 
     await restoreArchive(database, archive);
 
