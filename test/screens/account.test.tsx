@@ -141,7 +141,7 @@ it('offers to keep an unsynced measurement of a well that was deleted elsewhere'
 
   await app.controls.setState({ isOffline: false });
   await screen.findByText('“Orchard” was deleted on another device');
-  await pressButton('Keep the well');
+  await pressButton('Keep well');
 
   expect(await screen.findByText('12.34 m to water')).toBeOnTheScreen();
 });

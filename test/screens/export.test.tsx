@@ -62,13 +62,13 @@ it('shares the selected table', async () => {
   expect(String(await collectBytes(sharedFiles[0].content))).toMatch(/^\uFEFFWell,.*Gespült/s);
 });
 
-it('reports the pictures that an archive lacks', async () => {
+it('reports the photos that an archive lacks', async () => {
   const { app } = await renderExport();
   await app.database.replica.photoFiles.deleteAllFiles();
 
   await pressButton('Save to files');
 
-  expect(await screen.findByText('Exported without 1 picture')).toBeOnTheScreen();
+  expect(await screen.findByText('Exported without 1 photo')).toBeOnTheScreen();
 });
 
 it('shows progress while it exports', async () => {

@@ -329,7 +329,7 @@ describe('without a well', () => {
     await pressButton('Measure');
 
     await pressButton('Save to a well');
-    await pressButton('Add a well');
+    await pressButton('Add well');
     await fillFields({ Name: 'Barn', 'Total depth': '40' });
     await pressButton('Save well');
     await pressButton('Barn');

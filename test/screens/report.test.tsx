@@ -41,7 +41,7 @@ describe('options', () => {
   it('offers all dates when the period is empty', async () => {
     await renderReport();
     await selectOption('3 months');
-    await pressButton('Use all dates');
+    await pressButton('Show all dates');
     expect(screen.getByText('1 in this period')).toBeOnTheScreen();
   });
 

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET_SIZE,
     justifyContent: 'center',
   },
-  chip: { paddingVertical: SPACING.sm, borderRadius: RADII.pill },
+  chip: { paddingVertical: SPACING.sm, borderRadius: RADII.card },
 });

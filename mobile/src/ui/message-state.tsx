@@ -7,6 +7,7 @@ import { Text } from './text.tsx';
 import type { Tone } from './theme/colors.ts';
 import { SPACING } from './theme/metrics.ts';
 import { useColors } from './theme/use-colors.ts';
+import { useIsShortWindow } from './use-is-short-window.ts';
 
 type MessageStateProps = {
   icon: LucideIcon;
@@ -19,9 +20,10 @@ type MessageStateProps = {
 
 /** An empty or error state, centred in the free space. */
 export function MessageState({ icon, tone, title, message, children }: MessageStateProps) {
+  const isShortWindow = useIsShortWindow();
   return (
     <Column gap="lg" align="center" justify="center" style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={64} />
+      {!isShortWindow && <IconTile icon={icon} tone={tone} size={64} />}
       <Column accessible aria-live="polite" gap="sm" style={styles.text}>
         <Text role="heading" variant="heading" align="center">
           {title}

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, use, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout.tsx';
@@ -10,6 +10,8 @@ import { useColors } from './theme/use-colors.ts';
 
 /** Keeps the hint or error below a focused field visible. */
 const FOCUSED_FIELD_MARGIN = 56;
+/** A taller footer, such as an error notice in large text, scrolls and leaves room for the body. */
+const MAX_FOOTER_HEIGHT_SHARE = 0.5;
 
 const FooterHeightContext = createContext(0);
 
@@ -23,6 +25,7 @@ type ScreenProps = {
 export function Screen({ header, footer, children }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const maxFooterHeight = useWindowDimensions().height * MAX_FOOTER_HEIGHT_SHARE;
   const isFocused = useIsFocused();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -37,13 +40,16 @@ export function Screen({ header, footer, children }: ScreenProps) {
           offset={{ opened: insets.bottom }}
           style={{ paddingBottom: insets.bottom, backgroundColor: colors.surface }}
         >
-          <Column
-            gap="sm"
+          <ScrollView
+            persistentScrollbar
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="always"
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { borderColor: colors.border }]}
+            style={[styles.footer, { maxHeight: maxFooterHeight, borderColor: colors.border }]}
+            contentContainerStyle={styles.footerContent}
           >
             {footer}
-          </Column>
+          </ScrollView>
         </KeyboardStickyView>
       )}
     </Column>
@@ -66,6 +72,7 @@ export function ScrollBody({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderTopWidth: 1 },
+  footer: { flexGrow: 0, borderTopWidth: 1 },
+  footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   body: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
 });

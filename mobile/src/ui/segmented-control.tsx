@@ -61,5 +61,11 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   target: { flexGrow: 1, maxWidth: '100%', minHeight: MIN_TOUCH_TARGET_SIZE, padding: SPACING.xs },
-  segment: { flexGrow: 1, borderRadius: 11, borderWidth: 1, borderColor: 'transparent' },
+  segment: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: 11,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
 });

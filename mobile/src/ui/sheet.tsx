@@ -2,19 +2,15 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button.tsx';
+import { FadeIn } from './fade-in.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { SPACING } from './theme/metrics.ts';
 import { useColors } from './theme/use-colors.ts';
 
-const ENTER_ANIMATION = {
-  animationName: { from: { opacity: 0, transform: [{ translateY: 80 }] } },
-  animationDuration: 200,
-  animationTimingFunction: 'ease-out' as const,
-};
+const ENTER_OFFSET_Y = 80;
 
 type SheetProps = { title: string; onDismiss: () => void; children: ReactNode };
 
@@ -22,23 +18,20 @@ type SheetProps = { title: string; onDismiss: () => void; children: ReactNode };
 export function Sheet({ title, onDismiss, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
+      <FadeIn offsetY={0} style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]} />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <Pressable
           accessible={false}
           focusable={false}
           onPress={onDismiss}
           style={{ flexGrow: 1, minHeight: insets.top + SPACING.xl }}
         />
-        <Animated.View
+        <FadeIn
+          offsetY={ENTER_OFFSET_Y}
           onAccessibilityEscape={onDismiss}
-          style={[
-            styles.sheet,
-            { backgroundColor: colors.surface },
-            !isMotionReduced && ENTER_ANIMATION,
-          ]}
+          style={[styles.sheet, { backgroundColor: colors.surface }]}
         >
           <Row justify="space-between" style={styles.header}>
             <Text role="heading" variant="heading">
@@ -52,7 +45,7 @@ export function Sheet({ title, onDismiss, children }: SheetProps) {
           >
             {children}
           </ScrollView>
-        </Animated.View>
+        </FadeIn>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,10 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from './theme/colors.ts';
-import { TEXT_VARIANTS, type TextVariant } from './theme/typography.ts';
+import { getMaxFontScale, TEXT_VARIANTS, type TextVariant } from './theme/typography.ts';
 import { useColors } from './theme/use-colors.ts';
-
-/** Large text stops scaling at this size, so that a reading still fits on one line. */
-const MAX_SCALED_FONT_SIZE = 44;
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -17,7 +14,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const variantStyle = TEXT_VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / variantStyle.fontSize)}
+      maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
       style={[variantStyle, { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
       {...props}
     />

@@ -18,7 +18,7 @@ export function Touchable({ label, role = 'button', style, ...props }: Touchable
       style={({ pressed }) => [
         style,
         pressed && { opacity: PRESSED_OPACITY },
-        props.disabled === true && { opacity: DISABLED_OPACITY },
+        props.disabled === true && !props['aria-busy'] && { opacity: DISABLED_OPACITY },
       ]}
       {...props}
     />

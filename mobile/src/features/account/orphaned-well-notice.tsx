@@ -1,3 +1,4 @@
+import { formatCount } from '@well/domain/text';
 import { useState } from 'react';
 import type { OrphanedWell, SyncEngine } from '../../sync/types.ts';
 import { Button } from '../../ui/button.tsx';
@@ -8,7 +9,6 @@ import { SPACING } from '../../ui/theme/metrics.ts';
 import { useAsyncAction } from '../common/use-async-action.ts';
 import { WriteErrorNotice } from '../common/write-error-notice.tsx';
 import { useAccount, useSyncStatus } from './account-context.ts';
-import { formatChangeCount } from './sync-text.ts';
 
 function ResolutionPrompt({ well, syncEngine }: { well: OrphanedWell; syncEngine: SyncEngine }) {
   const [isConfirming, setIsConfirming] = useState(false);
@@ -16,7 +16,7 @@ function ResolutionPrompt({ well, syncEngine }: { well: OrphanedWell; syncEngine
     setIsConfirming(false);
     return syncEngine.resolveOrphanedWell(well.wellId, choice);
   });
-  const changeText = formatChangeCount(well.recordCount);
+  const changeText = formatCount(well.recordCount, 'change');
   return (
     <Notice
       tone="watch"
@@ -27,7 +27,7 @@ function ResolutionPrompt({ well, syncEngine }: { well: OrphanedWell; syncEngine
         <Button variant="text" label="Discard" onPress={() => setIsConfirming(true)} />
         <Button
           variant="text"
-          label="Keep the well"
+          label="Keep well"
           onPress={() => resolveAction.startAction('keep')}
         />
       </Row>

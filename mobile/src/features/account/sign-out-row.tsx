@@ -1,3 +1,4 @@
+import { formatCount } from '@well/domain/text';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useServices } from '../../platform/services-context.ts';
@@ -8,7 +9,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { useAsyncAction } from '../common/use-async-action.ts';
 import { WriteErrorNotice } from '../common/write-error-notice.tsx';
 import { useAccount, useSyncStatus } from './account-context.ts';
-import { countUnsyncedChanges, formatChangeCount } from './sync-text.ts';
+import { countUnsyncedChanges } from './sync-text.ts';
 
 export function SignOutRow() {
   const services = useServices();
@@ -33,7 +34,7 @@ export function SignOutRow() {
           {unsyncedCount > 0 && (
             <Notice
               tone="watch"
-              title={`${formatChangeCount(unsyncedCount)} not synced`}
+              title={`${formatCount(unsyncedCount, 'change')} not synced`}
               message="Unsynced changes stay on this phone, and sync when you sign in here again. Uninstalling the app would lose them."
             />
           )}

@@ -1,3 +1,4 @@
+import { formatCount } from '@well/domain/text';
 import type { LucideIcon } from 'lucide-react-native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -14,13 +15,9 @@ export function countUnsyncedChanges({ pendingIds, rejections }: SyncStatus): nu
   return new Set([...pendingIds, ...rejections.map(({ id }) => id)]).size;
 }
 
-export function formatChangeCount(count: number): string {
-  return count === 1 ? '1 change' : `${count} changes`;
-}
-
 export function describeSyncStatus(status: SyncStatus, session: Session): SyncText {
   const count = countUnsyncedChanges(status);
-  const localText = count === 0 ? '' : `${formatChangeCount(count)} saved only on this phone. `;
+  const localText = count === 0 ? '' : `${formatCount(count, 'change')} saved only on this phone. `;
 
   if (session.type === 'account' && !session.tokens) {
     return {

@@ -11,7 +11,7 @@ import { useRecordCounts } from './use-record-counts.ts';
 const COUNTED_COLLECTIONS = [
   { name: 'wells', label: 'Wells' },
   { name: 'measurements', label: 'Measurements' },
-  { name: 'serviceEvents', label: 'Service records' },
+  { name: 'serviceEvents', label: 'Service work' },
   { name: 'pumpingTests', label: 'Pumping tests' },
   { name: 'photos', label: 'Photos' },
 ] as const;
@@ -32,10 +32,10 @@ export function ArchivePanel() {
         <Row wrap gap="md" align="flex-start">
           {COUNTED_COLLECTIONS.map(({ name, label }) => (
             <Column key={name} accessible style={{ minWidth: '45%' }}>
-              <Figure variant="title" value={String(query.data[name])} />
               <Text variant="caption" color="textMuted">
                 {label}
               </Text>
+              <Figure variant="title" value={String(query.data[name])} />
             </Column>
           ))}
         </Row>

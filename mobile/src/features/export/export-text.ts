@@ -82,7 +82,7 @@ export function describeExportError(error: unknown): TaskOutcome {
 export function describeMissingPhotos(photoCount: number): TaskOutcome {
   return {
     tone: 'watch',
-    title: `Exported without ${formatCount(photoCount, 'picture')}`,
+    title: `Exported without ${formatCount(photoCount, 'photo')}`,
     message:
       'Everything else is in the archive. If you have an account, let it finish syncing, then export again.',
   };

@@ -13,7 +13,7 @@ import {
 } from './answers.ts';
 import type { MappedTable } from './columns-step.tsx';
 import { ContinueFooter } from './continue-footer.tsx';
-import { ProgressBar } from './progress-bar.tsx';
+import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { QuestionFields } from './question-fields.tsx';
 import { StepFrame } from './step-frame.tsx';
 

@@ -2,7 +2,7 @@ import { useController, type Control } from 'react-hook-form';
 import { Card } from '../../ui/card.tsx';
 import { Field } from '../../ui/field.tsx';
 import type { Answers, Question } from './answers.ts';
-import { RadioList, type RadioListProps } from './radio-list.tsx';
+import { RadioList, type RadioListProps } from '../../ui/radio-list.tsx';
 
 type QuestionCardProps<Name extends Question> = Pick<
   RadioListProps<Answers[Name]>,

@@ -40,7 +40,7 @@ export function ReferenceFields({
         <FormNumberField
           control={control}
           name="casingTopHeightM"
-          label="Casing top above the ground"
+          label="Casing top above ground"
           quantity="length"
           range={LIMITS.casingTopHeightM}
           hint="Added to each depth. Negative if the casing ends in a pit."

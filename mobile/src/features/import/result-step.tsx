@@ -10,7 +10,7 @@ import { Column } from '../../ui/layout.tsx';
 import { MessageState } from '../../ui/message-state.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { useCloseScreen } from '../../ui/use-close-screen.ts';
-import { ProgressBar } from './progress-bar.tsx';
+import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { StepFrame } from './step-frame.tsx';
 import type { ImportWriter } from './use-import-writer.ts';
 

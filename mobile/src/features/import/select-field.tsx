@@ -6,7 +6,7 @@ import { SearchInput } from '../../ui/search-input.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
-import { RadioList, type RadioListProps } from './radio-list.tsx';
+import { RadioList, type RadioListProps } from '../../ui/radio-list.tsx';
 
 const MAX_OPTION_COUNT = 30;
 

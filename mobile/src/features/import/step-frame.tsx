@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StackHeader } from '../../ui/header.tsx';
-import { Column, Row } from '../../ui/layout.tsx';
+import { Column } from '../../ui/layout.tsx';
 import { Screen, ScrollBody } from '../../ui/screen.tsx';
-import { Text } from '../../ui/text.tsx';
+import { Stepper } from '../../ui/stepper.tsx';
 import { SPACING } from '../../ui/theme/metrics.ts';
-import { ProgressBar } from './progress-bar.tsx';
 
 const STEPS = ['File', 'Columns', 'Meaning', 'Check'] as const;
 
@@ -31,23 +30,9 @@ export function StepFrame({ wellName, step, footer, onBack, children }: StepFram
       footer={footer}
     >
       {step && (
-        <Row gap="sm" style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md }}>
-          {STEPS.map((label, index) => (
-            <Column key={label} fill gap="xs">
-              <ProgressBar
-                label={`Step ${index + 1}`}
-                fraction={index <= STEPS.indexOf(step) ? 1 : 0}
-              />
-              <Text
-                numberOfLines={1}
-                variant={label === step ? 'captionStrong' : 'caption'}
-                color={label === step ? 'text' : 'textMuted'}
-              >
-                {label}
-              </Text>
-            </Column>
-          ))}
-        </Row>
+        <Column style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md }}>
+          <Stepper steps={STEPS} currentStep={step} />
+        </Column>
       )}
       <ScrollBody>{children}</ScrollBody>
     </Screen>

@@ -2,11 +2,15 @@ import Hand from 'lucide-react-native/icons/hand';
 import HeadphoneOff from 'lucide-react-native/icons/headphone-off';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '../../ui/card.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Column, Divider, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { PhoneOverWell } from './phone-over-well.tsx';
+
+/** With less room, as in large text, the text moves below the illustration. */
+const MIN_TEXT_WIDTH = 128;
 
 const STEPS = [
   {
@@ -19,11 +23,15 @@ const STEPS = [
 ];
 
 export function GuidanceCard() {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card>
-      <Row gap="lg">
+      <Row wrap gap="lg" justify="center">
         <PhoneOverWell />
-        <Column fill gap="xs">
+        <Column
+          gap="xs"
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}
+        >
           <Text role="heading" variant="subheading">
             Hold the phone over the opening
           </Text>

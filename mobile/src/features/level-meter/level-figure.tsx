@@ -16,7 +16,9 @@ export function LevelFigure({ levelM, isStale = false, children }: LevelFigurePr
       align="center"
       style={{ paddingVertical: SPACING.sm }}
     >
-      <Text color="textMuted">Water below top of casing</Text>
+      <Text color="textMuted" align="center">
+        Water below top of casing
+      </Text>
       {levelM === undefined ? (
         <Text aria-hidden variant="display" color="textMuted">
           –

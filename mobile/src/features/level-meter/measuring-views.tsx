@@ -1,6 +1,7 @@
 import { CHIRP_COUNT, type LevelEstimate } from '@well/domain/acoustics';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../ui/button.tsx';
+import { FadeIn } from '../../ui/fade-in.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { EchoCard } from './echo-card.tsx';
@@ -23,9 +24,11 @@ export function CountdownView({
     <MeterFrame meter={meter} footer={<CancelButton meter={meter} />}>
       <Column gap="lg" align="center" justify="center" style={{ flexGrow: 1 }}>
         <PhoneOverWell />
-        <Text aria-live="polite" variant="display">
-          {remainingS}
-        </Text>
+        <Column aria-live="polite">
+          <FadeIn key={remainingS}>
+            <Text variant="display">{remainingS}</Text>
+          </FadeIn>
+        </Column>
         <Text variant="subheading" align="center">
           Move the phone over the opening
         </Text>

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
+import { FadeIn } from '../../ui/fade-in.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { SaveFooter } from '../forms/save-footer.tsx';
 import { CandidatePicker } from './candidate-picker.tsx';
@@ -77,7 +78,9 @@ export function ResultView({ meter, state, estimate }: ResultViewProps) {
           {quality}
         </>
       ) : (
-        <LevelFigure levelM={estimate.levelM}>{quality}</LevelFigure>
+        <FadeIn>
+          <LevelFigure levelM={estimate.levelM}>{quality}</LevelFigure>
+        </FadeIn>
       )}
       {reading?.confidence === 'low' && (
         <LowConfidenceNotice isContradicted={isContradicted} canSave={canSave} />

@@ -27,8 +27,8 @@ function GalleryPage({ photoId, containerSize, isCurrent }: GalleryPageProps) {
           <MessageState
             icon={ImageOff}
             tone="neutral"
-            title="Picture missing"
-            message="The picture is not on this phone, or it is damaged. You can delete this photo and add it again."
+            title="Photo missing"
+            message="This photo is not on this phone, or it is damaged. You can delete it and add it again."
           />
         }
       />

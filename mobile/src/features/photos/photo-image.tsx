@@ -12,7 +12,7 @@ const DEFAULT_FALLBACK = (
   <Column fill gap="xs" align="center" justify="center">
     <Icon icon={ImageOff} size={28} color="textMuted" />
     <Text variant="caption" color="textMuted" align="center">
-      Picture missing
+      Photo missing
     </Text>
   </Column>
 );

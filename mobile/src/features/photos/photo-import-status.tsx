@@ -1,3 +1,4 @@
+import { formatCount } from '@well/domain/text';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useMemo, useState } from 'react';
 import { useDatabase } from '../../database/database-context.ts';
@@ -6,7 +7,6 @@ import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { useQuery } from '../common/use-query.ts';
-import { formatPhotoCount } from './photo-text.ts';
 
 export function PhotoImportStatus({ wellId }: { wellId: string }) {
   const { photoImports } = useDatabase();
@@ -25,7 +25,7 @@ export function PhotoImportStatus({ wellId }: { wellId: string }) {
       <Notice
         tone="neutral"
         icon={Hourglass}
-        message={`Saving ${formatPhotoCount(pendingCount)}…`}
+        message={`Saving ${formatCount(pendingCount, 'photo')}…`}
       />
     );
   }
@@ -33,8 +33,8 @@ export function PhotoImportStatus({ wellId }: { wellId: string }) {
   return (
     <Notice
       tone="warning"
-      title={`Could not save ${formatPhotoCount(failedCount)}`}
-      message="The phone may be full, or the picture damaged. Free some storage and try again before you close the app."
+      title={`Could not save ${formatCount(failedCount, 'photo')}`}
+      message="The phone may be full, or the photo damaged. Free some storage and try again before you close the app."
     >
       <Row wrap>
         <Button grow variant="text" label="Discard" onPress={() => setIsConfirmingDiscard(true)} />
@@ -48,7 +48,7 @@ export function PhotoImportStatus({ wellId }: { wellId: string }) {
       {isConfirmingDiscard && (
         <ConfirmationSheet
           isDestructive
-          title={`Discard ${formatPhotoCount(failedCount)}?`}
+          title={`Discard ${formatCount(failedCount, 'photo')}?`}
           message="Photos taken in this app will be lost. Photos from your library stay there."
           confirmLabel="Discard unsaved photos"
           cancelLabel="Keep"

@@ -1,10 +1,6 @@
 import type { Photo } from '@well/domain/records';
 import type { Formatter } from '@well/domain/units';
 
-export function formatPhotoCount(count: number): string {
-  return count === 1 ? '1 photo' : `${count} photos`;
-}
-
 /** Returns the screen reader label of a photo. */
 export function describePhoto({ caption, takenAt }: Photo, formatter: Formatter): string {
   const label = `Photo from ${formatter.formatDate(takenAt)}`;

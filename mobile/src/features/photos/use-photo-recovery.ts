@@ -1,8 +1,8 @@
+import { formatCount } from '@well/domain/text';
 import { useEffect } from 'react';
 import { useDatabase } from '../../database/database-context.ts';
 import { useServices } from '../../platform/services-context.ts';
 import { useSnackbar } from '../../ui/snackbar.tsx';
-import { formatPhotoCount } from './photo-text.ts';
 
 /** Imports the images that the picker returned after Android had destroyed the activity. */
 export function usePhotoRecovery(): void {
@@ -15,7 +15,7 @@ export function usePhotoRecovery(): void {
       const selection = await photoPicker.recoverSelection();
       if (selection === undefined) return;
       showSnackbar({
-        text: `Adding ${formatPhotoCount(selection.images.length)} from before the app restarted`,
+        text: `Adding ${formatCount(selection.images.length, 'photo')} from before the app restarted`,
       });
       await photoImports.addImages(selection.wellId, selection.images);
     }

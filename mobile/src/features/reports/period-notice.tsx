@@ -40,7 +40,7 @@ export function PeriodNotice({ options, counts, onShowAll }: PeriodNoticeProps) 
       title="Nothing in this period"
       message="It has no measurements, service work or photos."
     >
-      <Button variant="text" label="Use all dates" onPress={onShowAll} />
+      <Button variant="text" label="Show all dates" onPress={onShowAll} />
     </Notice>
   );
 }

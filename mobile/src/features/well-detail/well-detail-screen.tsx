@@ -8,6 +8,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { SPACING } from '../../ui/theme/metrics.ts';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { ChartsTab } from '../charts/charts-tab.tsx';
 import { DiagnosticsTab } from '../diagnostics/diagnostics-tab.tsx';
 import { useDiagnoses } from '../diagnostics/use-diagnoses.ts';
@@ -24,6 +25,7 @@ const TAB_OPTIONS = TABS.map((tab) => ({ value: tab, label: tab }));
 export function WellDetailScreen({ log }: { log: WellLog }) {
   const router = useRouter();
   const formatter = useFormatter();
+  const isNarrowWindow = useIsNarrowWindow();
   const [tab, setTab] = useState<(typeof TABS)[number]>('Log');
   const { diagnoses, rerunDiagnostics } = useDiagnoses(log);
   const { well } = log;
@@ -57,7 +59,7 @@ export function WellDetailScreen({ log }: { log: WellLog }) {
           <Button
             grow
             variant="secondary"
-            label="Measure yield"
+            label={isNarrowWindow ? 'Yield' : 'Measure yield'}
             onPress={() => openWellRoute('yield-calculator')}
           />
           <Button grow variant="secondary" label="Report" onPress={() => openWellRoute('report')} />

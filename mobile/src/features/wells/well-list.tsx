@@ -8,20 +8,21 @@ import { StyleSheet } from 'react-native';
 import type { WellListItem } from '../../database/types.ts';
 import { Button } from '../../ui/button.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
-import { MessageState } from '../../ui/message-state.tsx';
+import { LoadingState, MessageState } from '../../ui/message-state.tsx';
 import { ScrollBody } from '../../ui/screen.tsx';
 import { SearchInput } from '../../ui/search-input.tsx';
 import { MAIN_ACTION_HEIGHT, RADII, SPACING } from '../../ui/theme/metrics.ts';
 import { useColors } from '../../ui/theme/use-colors.ts';
+import { useWellOrder } from './use-well-order.ts';
 import { WellCard } from './well-card.tsx';
 import { WellOrderButton } from './well-order-button.tsx';
-import { searchWells, type WellOrder } from './well-search.ts';
+import { searchWells } from './well-search.ts';
 
 export function WellList({ items }: { items: WellListItem[] }) {
   const router = useRouter();
   const colors = useColors();
   const [searchText, setSearchText] = useState('');
-  const [order, setOrder] = useState<WellOrder>('severity');
+  const { order, changeOrder } = useWellOrder();
   const addButton = (
     <Button label="Add well" icon={Plus} onPress={() => router.navigate('/wells/new')} />
   );
@@ -39,6 +40,7 @@ export function WellList({ items }: { items: WellListItem[] }) {
       </ScrollBody>
     );
   }
+  if (order === undefined) return <LoadingState />;
 
   return (
     <>
@@ -50,9 +52,11 @@ export function WellList({ items }: { items: WellListItem[] }) {
             onChange={setSearchText}
           />
         </Column>
-        <WellOrderButton value={order} onChange={setOrder} />
+        <WellOrderButton value={order} onChange={changeOrder} />
       </Row>
       <FlashList
+        // Remounting resets the scroll offset, so that a new order starts at its first well.
+        key={order}
         data={searchWells(items, searchText, order)}
         keyExtractor={({ well }) => well.id}
         renderItem={({ item }) => (

@@ -1,18 +1,14 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { IconButton } from '../../ui/button.tsx';
-import { Icon } from '../../ui/icon.tsx';
-import { Column } from '../../ui/layout.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
+import { RadioList } from '../../ui/radio-list.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
-import { Touchable } from '../../ui/touchable.tsx';
 import type { WellOrder } from './well-search.ts';
 
-const ORDER_OPTIONS: { order: WellOrder; title: string; description: string }[] = [
-  { order: 'severity', title: 'Severity', description: 'Warnings first' },
-  { order: 'lastMeasured', title: 'Last measured', description: 'Most recent first' },
-  { order: 'name', title: 'Name', description: 'A to Z' },
+const ORDER_OPTIONS: { value: WellOrder; label: string; description: string }[] = [
+  { value: 'severity', label: 'Severity', description: 'Warnings first' },
+  { value: 'lastMeasured', label: 'Last measured', description: 'Most recent first' },
+  { value: 'name', label: 'Name', description: 'A to Z' },
 ];
 
 export function WellOrderButton({
@@ -28,24 +24,15 @@ export function WellOrderButton({
       <IconButton label="Sort wells" icon={ArrowUpDown} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title="Sort by" onDismiss={() => setIsOpen(false)}>
-          <Column role="radiogroup" aria-label="Sort by">
-            {ORDER_OPTIONS.map(({ order, title, description }) => (
-              <Touchable
-                key={order}
-                role="radio"
-                label={title}
-                aria-checked={order === value}
-                onPress={() => {
-                  onChange(order);
-                  setIsOpen(false);
-                }}
-              >
-                <ListRow title={title} description={description}>
-                  {order === value && <Icon icon={Check} color="primary" />}
-                </ListRow>
-              </Touchable>
-            ))}
-          </Column>
+          <RadioList
+            label="Sort by"
+            options={ORDER_OPTIONS}
+            value={value}
+            onChange={(order) => {
+              onChange(order);
+              setIsOpen(false);
+            }}
+          />
         </Sheet>
       )}
     </>

@@ -54,7 +54,7 @@ export function WellPickerSheet({
 }: WellPickerProps & { onDismiss: () => void }) {
   const router = useRouter();
   const query = useWellList();
-  // A modal would cover the well form that "Add a well" opens. It reappears with the new well.
+  // A modal would cover the well form that "Add well" opens. It reappears with the new well.
   if (!useIsFocused()) return null;
   return (
     <Sheet title="Which well?" onDismiss={onDismiss}>
@@ -65,7 +65,7 @@ export function WellPickerSheet({
       )}
       <Button
         variant="secondary"
-        label="Add a well"
+        label="Add well"
         icon={Plus}
         onPress={() => router.navigate('/wells/new?afterSave=back')}
       />

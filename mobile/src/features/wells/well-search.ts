@@ -20,6 +20,10 @@ const COMPARATORS = {
 
 export type WellOrder = keyof typeof COMPARATORS;
 
+export function isWellOrder(value: unknown): value is WellOrder {
+  return Object.keys(COMPARATORS).some((order) => order === value);
+}
+
 /** Removes case and accents. NFD covers non-Latin scripts; deburr also maps letters such as ø. */
 function normalizeForSearch(text: string): string {
   return deburr(text.normalize('NFD')).toLowerCase().replaceAll('’', "'");

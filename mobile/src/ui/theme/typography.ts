@@ -22,3 +22,10 @@ export const TEXT_VARIANTS = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Large text stops scaling at this size, so that a reading still fits on one line. */
+const MAX_SCALED_FONT_SIZE = 44;
+
+export function getMaxFontScale(fontSize: number): number {
+  return Math.max(1, MAX_SCALED_FONT_SIZE / fontSize);
+}

@@ -1,10 +1,10 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { Icon } from '../../ui/icon.tsx';
-import { Column, Divider } from '../../ui/layout.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import type { Option } from '../../ui/segmented-control.tsx';
-import { Touchable } from '../../ui/touchable.tsx';
+import { Icon } from './icon.tsx';
+import { Column, Divider } from './layout.tsx';
+import { ListRow } from './list-row.tsx';
+import type { Option } from './segmented-control.tsx';
+import { Touchable } from './touchable.tsx';
 
 export type RadioListProps<Value> = {
   label: string;
