@@ -1,6 +1,6 @@
 import { insertWell, loadUrl, openApp, setControls, signIn } from '../browser/support/dev-app.ts';
 import { test } from '../browser/support/fixtures.ts';
-import { pressButton, waitForText } from '../browser/support/page-actions.ts';
+import { pressButton, selectTab, waitForText } from '../browser/support/page-actions.ts';
 import { SERVER_URL } from '../browser/support/route-to-server.ts';
 import { buildMeasurementContent, buildWell } from '../support/factories.ts';
 import { captureScreen } from './support/capture-screen.ts';
@@ -31,18 +31,18 @@ test('synced, then offline', async ({ page }) => {
   await captureScreen(page, 'settings-sign-out-unsynced');
   await pressButton(page, 'Stay signed in');
   await captureScreen(page, 'settings-offline');
-  await page.getByRole('tab', { name: 'Wells' }).click();
+  await selectTab(page, 'Wells');
   await captureScreen(page, 'wells-pending');
   await pressButton(page, /^Garden well/);
   await captureScreen(page, 'well-detail-pending');
-  await page.getByRole('tab', { name: 'Photos' }).click();
+  await selectTab(page, 'Photos');
   await page.route(`${SERVER_URL}/photos/*`, () => undefined);
   await setControls(page, { isOffline: false });
   await pressButton(page, 'Take photo');
   await waitForText(page, 'Uploading');
   await captureScreen(page, 'photos-uploading');
   await pressButton(page, 'Back');
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await selectTab(page, 'Settings');
   await captureScreen(page, 'settings-syncing');
 });
 
@@ -51,10 +51,39 @@ test('failed upload', async ({ page }) => {
   await signIn(page);
   await loadUrl(page, `/wells/${await insertWell(page)}`);
   await page.route(`${SERVER_URL}/photos/*`, (route) => route.fulfill({ status: 503 }));
-  await page.getByRole('tab', { name: 'Photos' }).click();
+  await selectTab(page, 'Photos');
   await pressButton(page, 'Take photo');
   await waitForText(page, 'Upload failed');
   await captureScreen(page, 'photos-upload-failed');
+});
+
+test('photo storage full', async ({ page }) => {
+  await openApp(page);
+  await signIn(page);
+  await loadUrl(page, `/wells/${await insertWell(page)}`);
+  await page.route(`${SERVER_URL}/photos/*`, (route) => route.fulfill({ status: 403 }));
+  await selectTab(page, 'Photos');
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Sync status: Storage full');
+  await captureScreen(page, 'settings-storage-full', {
+    enterState: () => waitForText(page, 'no room for more photos'),
+  });
+});
+
+test('deleting the account', async ({ page }) => {
+  await openApp(page);
+  await signIn(page);
+  await setControls(page, { isOffline: true });
+  await pressButton(page, 'Delete my account and data');
+  await pressButton(page, 'Delete everything');
+  await waitForText(page, 'Could not delete');
+  await captureScreen(page, 'settings-delete-failed');
+  await setControls(page, { isOffline: false });
+  await page.route(`${SERVER_URL}/account`, () => undefined);
+  await pressButton(page, 'Delete everything');
+  await waitForText(page, 'The deletion has started');
+  await captureScreen(page, 'settings-deleting');
 });
 
 for (const [name, status, expectedText] of [

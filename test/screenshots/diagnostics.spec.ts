@@ -1,6 +1,11 @@
 import { insertWell, loadUrl, openApp } from '../browser/support/dev-app.ts';
 import { test } from '../browser/support/fixtures.ts';
-import { pressButton, selectOption, waitForText } from '../browser/support/page-actions.ts';
+import {
+  pressButton,
+  selectOption,
+  selectTab,
+  waitForText,
+} from '../browser/support/page-actions.ts';
 import { captureScreen } from './support/capture-screen.ts';
 
 const PASSPORT = {
@@ -45,7 +50,7 @@ for (const [state, measurements] of Object.entries(LOGS)) {
     await openApp(page);
     const wellId = await insertWell(page, measurements.length > 0 ? PASSPORT : {}, measurements);
     await loadUrl(page, `/wells/${wellId}`);
-    await page.getByRole('tab', { name: 'Diagnostics' }).click();
+    await selectTab(page, 'Diagnostics');
     await captureScreen(page, `diagnostics-${state}`, { height: 2300 });
   });
 }

@@ -2,13 +2,13 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { openApp } from '../browser/support/dev-app.ts';
 import { test } from '../browser/support/fixtures.ts';
-import { pressButton, waitForText } from '../browser/support/page-actions.ts';
+import { pressButton, selectTab, waitForText } from '../browser/support/page-actions.ts';
 import { captureScreen } from './support/capture-screen.ts';
 
 const FIXTURE_PATH = `${import.meta.dirname}/../export/fixtures/version-1.zip`;
 
 async function restoreFile(page: Page, buffer: Buffer) {
-  await page.getByRole('tab', { name: 'Restore' }).click();
+  await selectTab(page, 'Restore');
   const chooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose archive');
   await (await chooser).setFiles({ name: 'archive.zip', mimeType: 'application/zip', buffer });
@@ -21,7 +21,7 @@ test('archive and spreadsheet', async ({ page }) => {
   await waitForText(page, 'File saved');
   await waitForText(page, 'Everything in one file');
   await captureScreen(page, 'export-saved');
-  await page.getByRole('tab', { name: 'Spreadsheet' }).click();
+  await selectTab(page, 'Spreadsheet');
   await waitForText(page, 'Your log as a table');
   await captureScreen(page, 'export-csv');
   await restoreFile(page, await readFile(await (await download).path()));
@@ -44,7 +44,7 @@ test('empty, damaged, restored and in progress', async ({ page }) => {
   await page.evaluate(() => {
     window.dev!.database.photoFiles.readBytes = () => new Promise(() => undefined);
   });
-  await page.getByRole('tab', { name: 'Archive' }).click();
+  await selectTab(page, 'Archive');
   await pressButton(page, 'Save to files');
   await waitForText(page, /[1-9]\d\s%/);
   await captureScreen(page, 'export-progress');

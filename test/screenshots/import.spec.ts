@@ -52,7 +52,7 @@ test('from the file choice to undo', async ({ page }) => {
   await pressButton(page, /^Which well/);
   for (const name of ['North', 'Depth from the ground', 'Static level'])
     await selectOption(page, name);
-  await fillFields(page, { 'Casing top above the ground': '0.4' });
+  await fillFields(page, { 'Casing top above ground': '0.4' });
   await captureScreen(page, 'import-meaning', { height: 1300 });
   await selectOption(page, 'Day first');
   await pressButton(page, 'Preview');

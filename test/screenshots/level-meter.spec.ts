@@ -16,6 +16,11 @@ function openMeter(page, controls = {}) {
   });
 }
 
+/** Waits for a running measurement to finish first. */
+function startCountdown(page) {
+  return pressButton(page, /^(Measure|Repeat)$/);
+}
+
 test('guidance and countdown', async ({ page }) => {
   await openMeter(page);
   await waitForText(page, 'will ask for the microphone');
@@ -23,15 +28,22 @@ test('guidance and countdown', async ({ page }) => {
   await pressButton(page, 'Measure');
   await pressButton(page, 'Cancel');
   await captureScreen(page, 'meter-guidance');
-  await pressButton(page, 'Measure');
-  await captureScreen(page, 'meter-countdown');
+  await captureScreen(page, 'meter-countdown', { enterState: () => startCountdown(page) });
 });
 
-test('measuring, result and tape check', async ({ page }) => {
+test('measuring', async ({ page }) => {
+  await openMeter(page, { scenarioName: 'installedPump' });
+  await captureScreen(page, 'meter-measuring', {
+    enterState: async () => {
+      await startCountdown(page);
+      await waitForText(page, /Chirp [2-5] of 5/);
+    },
+  });
+});
+
+test('result and tape check', async ({ page }) => {
   await openMeter(page, { scenarioName: 'installedPump' });
   await pressButton(page, 'Measure');
-  await waitForText(page, /Chirp [2-5] of 5/);
-  await captureScreen(page, 'meter-measuring');
   await waitForText(page, 'High confidence');
   await captureScreen(page, 'meter-result', { height: 1080 });
   await pressButton(page, 'Check against a tape');

@@ -43,10 +43,12 @@ test('failed save', async ({ page }) => {
 
 test('missing file', async ({ page }) => {
   await takePhotos(page, 1);
-  await page.evaluate(() => caches.delete('photos'));
+  await page.evaluate(async () => {
+    for (const cacheName of await caches.keys()) await caches.delete(cacheName);
+  });
   await page.reload();
   await selectPhotosTab(page);
-  await waitForText(page, 'Picture missing');
+  await waitForText(page, 'Photo missing');
   await captureScreen(page, 'photos-missing');
   await getPhotoTiles(page).click();
   await waitForText(page, 'not on this phone');

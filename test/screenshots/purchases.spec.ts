@@ -1,13 +1,19 @@
 import type { Page } from '@playwright/test';
 import { openApp, setControls } from '../browser/support/dev-app.ts';
 import { test } from '../browser/support/fixtures.ts';
-import { pressButton, waitForText } from '../browser/support/page-actions.ts';
+import {
+  pressButton,
+  scrollToText,
+  selectTab,
+  waitForText,
+} from '../browser/support/page-actions.ts';
 import { SERVER_URL } from '../browser/support/route-to-server.ts';
 import { captureScreen } from './support/capture-screen.ts';
 
 async function captureState(page: Page, name: string, expectedText: string) {
-  await waitForText(page, expectedText);
-  await captureScreen(page, `purchase-${name}`, { height: 1250 });
+  await captureScreen(page, `purchase-${name}`, {
+    enterState: () => scrollToText(page, expectedText),
+  });
 }
 
 test('banner', async ({ page }) => {
@@ -15,17 +21,17 @@ test('banner', async ({ page }) => {
   await waitForText(page, 'Ad placeholder');
   await captureScreen(page, 'wells-banner');
   await setControls(page, { isOffline: true, isAdFilled: false });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await selectTab(page, 'Settings');
   await captureState(page, 'offline', 'Connect to the internet');
   await setControls(page, { isOffline: false });
   await captureState(page, 'offer', 'Remove ads for');
-  await page.getByRole('tab', { name: 'Wells' }).click();
+  await selectTab(page, 'Wells');
   await captureScreen(page, 'wells-banner-unfilled');
 });
 
 test('store outcomes', async ({ page }) => {
   await openApp(page, { controls: { isStoreUnavailable: true } });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await selectTab(page, 'Settings');
   await captureState(page, 'unavailable', 'The store is not available');
   await setControls(page, { isStoreUnavailable: false });
   await pressButton(page, 'Try the store again');

@@ -4,6 +4,7 @@ import {
   fillFields,
   pressButton,
   selectOption,
+  selectTab,
   waitForText,
 } from '../browser/support/page-actions.ts';
 import { captureScreen } from './support/capture-screen.ts';
@@ -42,9 +43,9 @@ test('letterhead, options and previews', async ({ page }) => {
     ['PDF', 'report-preview'],
     ['Plain text', 'report-preview-text'],
   ] as const) {
-    await page.getByRole('tab', { name: 'Options' }).click();
+    await selectTab(page, 'Options');
     await selectOption(page, format);
-    await page.getByRole('tab', { name: 'Preview' }).click();
+    await selectTab(page, 'Preview');
     await expect(preview.getByText('Hartley Well Services')).toBeVisible();
     await captureScreen(page, name);
   }
@@ -58,7 +59,7 @@ test('empty period, failure and progress', async ({ page }) => {
   await waitForText(page, 'Nothing in this period');
   await captureScreen(page, 'report-empty-period');
 
-  await pressButton(page, 'Use all dates');
+  await pressButton(page, 'Show all dates');
   await setControls(page, { isWriteFailing: true });
   await pressButton(page, 'Share PDF');
   await waitForText(page, 'Could not make the report');

@@ -25,8 +25,13 @@ test('no measurements', async ({ page }) => {
   await openApp(page, { hasSampleWells: true, url: (ids) => `/wells/${ids.Barn}` });
   await waitForText(page, 'Not measured');
   await captureScreen(page, 'well-detail-empty');
+});
+
+test('filter without matches', async ({ page }) => {
+  await openApp(page);
+  await loadUrl(page, `/wells/${await insertWell(page, {}, [{ valueM: 12.5 }])}`);
   await selectOption(page, 'Yield');
-  await captureScreen(page, 'well-detail-no-filter-match');
+  await captureScreen(page, 'well-detail-no-filter-match', { height: 1100 });
 });
 
 test('manual measurement', async ({ page }) => {

@@ -1,6 +1,11 @@
 import { openApp, setControls } from '../browser/support/dev-app.ts';
 import { test } from '../browser/support/fixtures.ts';
-import { fillFields, pressButton, waitForText } from '../browser/support/page-actions.ts';
+import {
+  fillFields,
+  pressButton,
+  scrollToText,
+  waitForText,
+} from '../browser/support/page-actions.ts';
 import { captureScreen } from './support/capture-screen.ts';
 
 test('new well', async ({ page }) => {
@@ -34,7 +39,8 @@ for (const [name, controls, expectedText] of [
   test(name, async ({ page }) => {
     await openApp(page, { url: '/wells/new', controls });
     await pressButton(page, 'Use my location');
-    await waitForText(page, expectedText);
-    await captureScreen(page, `well-form-${name}`);
+    await captureScreen(page, `well-form-${name}`, {
+      enterState: () => scrollToText(page, expectedText),
+    });
   });
 }

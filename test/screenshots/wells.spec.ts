@@ -43,6 +43,12 @@ test('settings', async ({ page }) => {
   await captureScreen(page, 'settings');
 });
 
+test('unknown route', async ({ page }) => {
+  await openApp(page, { url: '/unknown' });
+  await waitForText(page, 'Page not found');
+  await captureScreen(page, 'page-not-found');
+});
+
 test('loading', async ({ page }) => {
   await page.addInitScript('indexedDB.open = () => new EventTarget();');
   await page.goto('/');
