@@ -9,6 +9,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { SPACING } from '../../ui/theme/metrics.ts';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
+import { useIsShortWindow } from '../../ui/use-is-short-window.ts';
 import { ChartsTab } from '../charts/charts-tab.tsx';
 import { DiagnosticsTab } from '../diagnostics/diagnostics-tab.tsx';
 import { useDiagnoses } from '../diagnostics/use-diagnoses.ts';
@@ -26,6 +27,7 @@ export function WellDetailScreen({ log }: { log: WellLog }) {
   const router = useRouter();
   const formatter = useFormatter();
   const isNarrowWindow = useIsNarrowWindow();
+  const isShortWindow = useIsShortWindow();
   const [tab, setTab] = useState<(typeof TABS)[number]>('Log');
   const { diagnoses, rerunDiagnostics } = useDiagnoses(log);
   const { well } = log;
@@ -39,8 +41,11 @@ export function WellDetailScreen({ log }: { log: WellLog }) {
     router.navigate(`/wells/${well.id}/${path}`);
   }
 
+  // In a short window the link scrolls with the log, since a pinned one would leave it no room.
+  const runningTestLink = runningTest && <RunningPumpingTestLink test={runningTest} />;
   const overview = (
     <Column gap="md">
+      {isShortWindow && runningTestLink}
       <WellOverview log={log} diagnoses={diagnoses} onStatusPress={() => setTab('Diagnostics')} />
       {!runningTest && <NewPumpingTestLink wellId={well.id} />}
     </Column>
@@ -67,7 +72,7 @@ export function WellDetailScreen({ log }: { log: WellLog }) {
       }
     >
       <Column gap="sm" style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm }}>
-        {runningTest && <RunningPumpingTestLink test={runningTest} />}
+        {!isShortWindow && runningTestLink}
         <SegmentedControl
           role="tab"
           label="Sections"
