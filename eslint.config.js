@@ -15,7 +15,13 @@ const FORBIDDEN_IMPORTS = {
   'mobile/src/database': ['mobile/src/app', 'mobile/src/features', 'mobile/src/ui'],
   'mobile/src/sync': ['mobile/src/app', 'mobile/src/features', 'mobile/src/ui'],
   'mobile/src/platform': ['mobile/src/app', 'mobile/src/features'],
-  'mobile/src/ui': ['mobile/src/app', 'mobile/src/features', 'mobile/src/database'],
+  'mobile/src/ui': [
+    'mobile/src/app',
+    'mobile/src/features',
+    'mobile/src/database',
+    'mobile/src/platform',
+    'mobile/src/sync',
+  ],
 };
 
 const DEVICE_PACKAGES = [

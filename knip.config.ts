@@ -10,8 +10,6 @@ const config: KnipConfig = {
   workspaces: {
     '.': {
       entry: ['dev/server.ts', 'benchmarks/*.ts', 'benchmarks/server/*.ts'],
-      // scripts/run-benchmarks.ts passes it to `node --import`.
-      ignoreDependencies: ['tsx'],
     },
     domain: { includeEntryExports: true },
     mobile: { entry: ['src/app/**/*.tsx'] },

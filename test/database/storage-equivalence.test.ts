@@ -168,6 +168,6 @@ it("returns the same results and events as RxDB's memory storage", async () => {
         expect(await runScenario(sqliteStorage, batches, queries)).toEqual(expected);
       },
     ),
-    { numRuns: 300 },
+    { numRuns: 300, seed: 1 },
   );
 });
