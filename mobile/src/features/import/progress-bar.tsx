@@ -1,1 +1,0 @@
-export { ProgressBar } from '../../ui/progress-bar.tsx';
