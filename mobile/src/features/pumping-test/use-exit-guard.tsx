@@ -1,7 +1,6 @@
-import { usePreventRemove } from 'expo-router';
-import { useState } from 'react';
 import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { useNavigationGuard } from '../common/use-navigation-guard.ts';
 
 const PUMPING_TEXT =
   'Until you come back, the app takes no readings and cannot warn you before the pump runs dry.';
@@ -11,16 +10,9 @@ type ExitGuardOptions = { isPumping: boolean; hasUnsavedChanges: boolean };
 
 /** Blocks any navigation that removes the screen. Returns the sheet that asks for confirmation. */
 export function useExitGuard({ isPumping, hasUnsavedChanges }: ExitGuardOptions) {
-  const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void }>();
-  const [isLeaving, setIsLeaving] = useState(false);
-  const disablePrevention = usePreventRemove(!isLeaving, setBlockedNavigation);
-  if (!blockedNavigation || isLeaving) return null;
+  const { confirmationProps } = useNavigationGuard({ isEnabled: true });
+  if (!confirmationProps) return null;
 
-  const leaveScreen = () => {
-    setIsLeaving(true);
-    disablePrevention();
-    blockedNavigation.repeat();
-  };
   return (
     <ConfirmationSheet
       title="Leave the test?"
@@ -28,8 +20,7 @@ export function useExitGuard({ isPumping, hasUnsavedChanges }: ExitGuardOptions)
       confirmLabel="Leave"
       cancelLabel="Stay in the test"
       isDestructive
-      onConfirm={leaveScreen}
-      onCancel={() => setBlockedNavigation(undefined)}
+      {...confirmationProps}
     >
       {hasUnsavedChanges && (
         <Notice
