@@ -26,6 +26,11 @@ export function getLocalDate(timestamp: string): string {
   return timestamp.slice(0, 10);
 }
 
+/** Returns the calendar date, as YYYY-MM-DD, in the device's time zone. */
+export function formatLocalDate(date: Date): string {
+  return getLocalDate(formatLocalTimestamp(date));
+}
+
 /**
  * Returns a Date whose device-local fields equal the timestamp's own wall-clock fields. It is for
  * display and date pickers only: it is a different instant when the two UTC offsets differ.

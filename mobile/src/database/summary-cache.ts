@@ -1,4 +1,4 @@
-import { formatLocalTimestamp, getLocalDate, type Well } from '@well/domain/records';
+import { formatLocalDate, type Well } from '@well/domain/records';
 import { computeWellSummary, type WellSummary } from '@well/domain/summary';
 import type { Services } from '../platform/services.ts';
 import type { Stores } from './collections.ts';
@@ -22,7 +22,7 @@ export function createSummaryCache(
   { getCurrentTime, logError }: Pick<Services, 'getCurrentTime' | 'logError'>,
 ): SummaryCache {
   function getCurrentDate(): string {
-    return getLocalDate(formatLocalTimestamp(getCurrentTime()));
+    return formatLocalDate(getCurrentTime());
   }
 
   async function computeSummary(well: Well): Promise<WellSummary> {

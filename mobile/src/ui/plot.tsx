@@ -1,12 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import Svg, { Text as SvgText } from 'react-native-svg';
 import { Column } from './layout.tsx';
 import type { ColorName } from './theme/colors.ts';
 import { FONT_FAMILIES } from './theme/typography.ts';
 import { useColors } from './theme/use-colors.ts';
-
-/** Applies until the first layout event. */
-const INITIAL_WIDTH = 250;
+import { useLayoutWidth } from './use-layout-width.ts';
 
 type PlotProps = {
   /** What the plot shows, for screen readers. */
@@ -17,14 +15,9 @@ type PlotProps = {
 
 /** An SVG canvas that takes the width of its parent. */
 export function Plot({ summary, height, children }: PlotProps) {
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const { width, onLayout } = useLayoutWidth();
   return (
-    <Column
-      accessible
-      role="img"
-      aria-label={summary}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-    >
+    <Column accessible role="img" aria-label={summary} onLayout={onLayout}>
       <Svg width={width} height={height}>
         {children(width)}
       </Svg>

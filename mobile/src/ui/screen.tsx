@@ -11,7 +11,7 @@ import { useColors } from './theme/use-colors.ts';
 /** Keeps the hint or error below a focused field visible. */
 const FOCUSED_FIELD_MARGIN = 56;
 /** A taller footer, such as an error notice in large text, scrolls and leaves room for the body. */
-const MAX_FOOTER_HEIGHT_SHARE = 0.5;
+const MAX_FOOTER_HEIGHT_FRACTION = 0.5;
 
 const FooterHeightContext = createContext(0);
 
@@ -25,7 +25,7 @@ type ScreenProps = {
 export function Screen({ header, footer, children }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const maxFooterHeight = useWindowDimensions().height * MAX_FOOTER_HEIGHT_SHARE;
+  const maxFooterHeight = useWindowDimensions().height * MAX_FOOTER_HEIGHT_FRACTION;
   const isFocused = useIsFocused();
   const [footerHeight, setFooterHeight] = useState(0);
   return (

@@ -1,5 +1,4 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { combineLatest, defer, map, NEVER, switchMap, type Observable } from 'rxjs';
 import { DatabaseContext } from '../../database/database-context.ts';
 import { useServices } from '../../platform/services-context.ts';
@@ -8,6 +7,7 @@ import { observeProfile } from '../../sync/session/profile.ts';
 import { loadSessionStore } from '../../sync/session/session-store.ts';
 import type { SyncEngine } from '../../sync/types.ts';
 import { LoadingState } from '../../ui/message-state.tsx';
+import { addForegroundListener } from '../common/foreground-listener.ts';
 import { QueryFallback } from '../common/query-fallback.tsx';
 import { useQuery } from '../common/use-query.ts';
 import { AccountContext, SyncStatusContext, type Account } from './account-context.ts';
@@ -31,12 +31,7 @@ function SyncStatusProvider({
 }) {
   const query = useQuery(useMemo(() => syncEngine?.observeStatus() ?? NEVER, [syncEngine]));
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void syncEngine?.syncNow();
-    });
-    return () => subscription.remove();
-  }, [syncEngine]);
+  useEffect(() => addForegroundListener(() => void syncEngine?.syncNow()), [syncEngine]);
 
   return (
     <SyncStatusContext value={query.status === 'ready' ? query.data : undefined}>

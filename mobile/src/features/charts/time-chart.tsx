@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 import { Column } from '../../ui/layout.tsx';
+import { useLayoutWidth } from '../../ui/use-layout-width.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { ChartAxes } from './chart-axes.tsx';
 import { ChartMarks } from './chart-marks.tsx';
@@ -12,13 +13,12 @@ import { SelectionGestures } from './selection-gestures.tsx';
 import { SeriesLines } from './series-lines.tsx';
 import { ThresholdLines } from './threshold-lines.tsx';
 
-/** Applies until the first layout event. */
 const INITIAL_WIDTH = 320;
 
 /** Stacks the layers of a plot, which share one layout. */
 export function TimeChart({ chart }: { chart: Chart }) {
   const formatter = useFormatter();
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const { width, onLayout } = useLayoutWidth(INITIAL_WIDTH);
   const [selection, setSelection] = useState<ChartTarget>();
   const layout = useMemo(
     () => createChartLayout(chart, width, formatter),
@@ -36,7 +36,7 @@ export function TimeChart({ chart }: { chart: Chart }) {
         accessible
         role="img"
         aria-label={summarizeChart(chart, formatter)}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+        onLayout={onLayout}
       >
         <Column style={{ height, overflow: 'hidden', pointerEvents: 'none' }}>
           <Svg width={width} height={height}>

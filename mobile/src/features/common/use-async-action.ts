@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { useServices } from '../../platform/services-context.ts';
 
-export type AsyncAction<Arguments extends unknown[]> = {
+export type ActionStatus = { isPending: boolean; hasFailed: boolean };
+
+export type AsyncAction<Arguments extends unknown[]> = ActionStatus & {
   /** Ignores a call while the action is pending, so that a double tap writes once. */
   startAction: (...actionArguments: Arguments) => void;
-  isPending: boolean;
-  hasFailed: boolean;
 };
 
 export function useAsyncAction<Arguments extends unknown[]>(

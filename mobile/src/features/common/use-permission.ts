@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '../../platform/services-context.ts';
 import type { Permission, PermissionState } from '../../platform/services.ts';
+import { addForegroundListener } from './foreground-listener.ts';
 
 /** Tracks a permission, which can change in the system settings while the app is inactive. */
 export function usePermission(permission: Permission) {
@@ -13,10 +13,7 @@ export function usePermission(permission: Permission) {
       permission.getState().then(setState, logError);
     }
     refreshState();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') refreshState();
-    });
-    return () => subscription.remove();
+    return addForegroundListener(refreshState);
   }, [permission, logError]);
 
   /** Resolves to true when the permission is granted. */

@@ -12,6 +12,7 @@ import { Badge } from '../../ui/badge.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { Statistic } from '../../ui/statistic.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { QuantityFigure } from '../preferences/quantity-figure.tsx';
@@ -51,12 +52,9 @@ export function DiagnosisCard({ wellId, diagnosis }: { wellId: string; diagnosis
       {values && (
         <Row wrap gap="md" align="flex-start">
           {values.map(({ label, value, quantity }) => (
-            <Column key={label} accessible style={{ minWidth: '45%', maxWidth: '100%' }}>
-              <Text variant="caption" color="textMuted">
-                {label}
-              </Text>
+            <Statistic key={label} label={label} style={{ minWidth: '45%', maxWidth: '100%' }}>
               <QuantityFigure value={value} quantity={quantity} />
-            </Column>
+            </Statistic>
           ))}
         </Row>
       )}

@@ -1,9 +1,10 @@
 import Info from 'lucide-react-native/icons/info';
 import { Card } from '../../ui/card.tsx';
 import { Figure } from '../../ui/figure.tsx';
-import { Column, Divider, Row } from '../../ui/layout.tsx';
+import { Divider, Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Section } from '../../ui/section.tsx';
+import { Statistic } from '../../ui/statistic.tsx';
 import { Text } from '../../ui/text.tsx';
 import { QueryFallback } from '../common/query-fallback.tsx';
 import { useRecordCounts } from './use-record-counts.ts';
@@ -31,12 +32,9 @@ export function ArchivePanel() {
       <Card>
         <Row wrap gap="md" align="flex-start">
           {COUNTED_COLLECTIONS.map(({ name, label }) => (
-            <Column key={name} accessible style={{ minWidth: '45%' }}>
-              <Text variant="caption" color="textMuted">
-                {label}
-              </Text>
+            <Statistic key={name} label={label} style={{ minWidth: '45%' }}>
               <Figure variant="title" value={String(query.data[name])} />
-            </Column>
+            </Statistic>
           ))}
         </Row>
         <Divider />

@@ -1,5 +1,5 @@
 import { writeArchive } from '@well/domain/export';
-import { formatLocalTimestamp, getLocalDate } from '@well/domain/records';
+import { formatLocalDate } from '@well/domain/records';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { readExportContent, readExportRecords } from '../../database/archive/export-content.ts';
@@ -25,7 +25,7 @@ export function ExportButtons({
   const database = useDatabase();
   const formatter = useFormatter();
   const { saveFile, shareFile, getCurrentTime, locale, logError } = useServices();
-  const getCurrentDate = () => getLocalDate(formatLocalTimestamp(getCurrentTime()));
+  const getCurrentDate = () => formatLocalDate(getCurrentTime());
 
   /** The share sheet does not report whether the file was sent, so it has no outcome. */
   async function sendFile(

@@ -17,7 +17,7 @@ const RECORD_NOUNS: Record<CollectionName, string> = {
 
 const LIMIT_TEXT = `An archive can hold up to ${ARCHIVE_LIMITS.packedByteCount / 1e9} GB, of which ${ARCHIVE_LIMITS.jsonByteCount / 1e6} MB can be log entries.`;
 
-const REFUSALS: Record<ArchiveErrorReason, { title: string; advice: string }> = {
+const ARCHIVE_ERROR_TEXTS: Record<ArchiveErrorReason, { title: string; advice: string }> = {
   not_an_archive: {
     title: 'This is not a well archive',
     advice: 'Choose a ZIP file that was saved from the Archive tab of this app.',
@@ -35,7 +35,7 @@ const REFUSALS: Record<ArchiveErrorReason, { title: string; advice: string }> = 
 
 export function describeRestoreError(error: unknown): TaskOutcome {
   if (error instanceof ArchiveError) {
-    const { title, advice } = REFUSALS[error.reason];
+    const { title, advice } = ARCHIVE_ERROR_TEXTS[error.reason];
     return { tone: 'warning', title, message: `Nothing was changed. ${advice}` };
   }
   return {

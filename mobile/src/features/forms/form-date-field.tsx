@@ -1,4 +1,4 @@
-import { formatLocalTimestamp, getLocalDate, parseWallClockTime } from '@well/domain/records';
+import { formatLocalDate, parseWallClockTime } from '@well/domain/records';
 import X from 'lucide-react-native/icons/x';
 import {
   useController,
@@ -37,7 +37,7 @@ export function FormDateField<Values extends FieldValues>({
           label={label}
           text={date === null ? undefined : formatter.formatDate(date)}
           value={date === null ? getCurrentTime() : parseWallClockTime(date)}
-          onChange={(pickedDate) => onChange(getLocalDate(formatLocalTimestamp(pickedDate)))}
+          onChange={(pickedDate) => onChange(formatLocalDate(pickedDate))}
         />
         {date !== null && (
           <IconButton label={`Clear ${label}`} icon={X} onPress={() => onChange(null)} />

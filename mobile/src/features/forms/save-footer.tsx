@@ -1,9 +1,10 @@
 import { Button } from '../../ui/button.tsx';
+import type { ActionStatus } from '../common/use-async-action.ts';
 import { WriteErrorNotice } from '../common/write-error-notice.tsx';
 
 type SaveFooterProps = {
   label: string;
-  action: { isPending: boolean; hasFailed: boolean };
+  action: ActionStatus;
   onPress: (() => void) | undefined;
 };
 

@@ -7,16 +7,14 @@ import {
 } from '@well/domain/records';
 import { KIND_LABELS } from '@well/domain/text';
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDatabase } from '../../database/database-context.ts';
 import { useServices } from '../../platform/services-context.ts';
-import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { StackHeader } from '../../ui/header.tsx';
 import { Screen, ScrollBody } from '../../ui/screen.tsx';
+import { DeleteButton } from '../common/delete-button.tsx';
 import { useDeleteAction } from '../common/use-delete-action.ts';
-import { WriteErrorNotice } from '../common/write-error-notice.tsx';
 import { FormChoiceField, FormSwitchRow } from '../forms/form-choice-fields.tsx';
 import { FormTextField } from '../forms/form-text-field.tsx';
 import { FormTimestampField } from '../forms/form-timestamp-field.tsx';
@@ -119,15 +117,8 @@ export function MeasurementFormScreen({ well, original }: MeasurementFormScreenP
           maxLength={MAX_NOTE_LENGTH}
           multiline
         />
-        {deleteAction.hasFailed && <WriteErrorNotice title="Could not delete" />}
         {original && (
-          <Button
-            variant="destructive"
-            icon={Trash}
-            label="Delete measurement"
-            isBusy={deleteAction.isPending}
-            onPress={() => deleteAction.startAction(original.id)}
-          />
+          <DeleteButton label="Delete measurement" action={deleteAction} recordId={original.id} />
         )}
       </ScrollBody>
       {discardSheet}

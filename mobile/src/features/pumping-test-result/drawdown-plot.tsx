@@ -7,7 +7,7 @@ import {
   type PlotLayer,
 } from '@well/domain/pumping-test';
 import type { PumpingTest } from '@well/domain/records';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { Card } from '../../ui/card.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -15,10 +15,8 @@ import { Plot, PlotLabel } from '../../ui/plot.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/metrics.ts';
 import { useColors } from '../../ui/theme/use-colors.ts';
+import { useLayoutWidth } from '../../ui/use-layout-width.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
-
-/** Applies until the first layout event. */
-const INITIAL_WIDTH = 250;
 
 function Legend({ layers }: { layers: PlotLayer[] }) {
   if (layers.length === 0) {
@@ -47,7 +45,7 @@ function Legend({ layers }: { layers: PlotLayer[] }) {
 export function DrawdownPlot({ test }: { test: PumpingTest }) {
   const colors = useColors();
   const formatter = useFormatter();
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const { width, onLayout } = useLayoutWidth();
   const { title, summary } = describeDrawdownPlot(test, formatter);
   const hasRecovery = listPhaseReadings(test).some(({ phase }) => phase === 'recovery');
   // A running test renders once a second.
@@ -60,7 +58,7 @@ export function DrawdownPlot({ test }: { test: PumpingTest }) {
       <Text role="heading" variant="subheading">
         {title}
       </Text>
-      <Column onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+      <Column onLayout={onLayout}>
         <Plot summary={summary} height={DRAWDOWN_PLOT_HEIGHT}>
           {() => (
             <>

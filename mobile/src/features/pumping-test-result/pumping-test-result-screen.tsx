@@ -5,7 +5,6 @@ import {
   TEST_ASSUMPTIONS,
 } from '@well/domain/pumping-test';
 import type { PumpingTest } from '@well/domain/records';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useDatabase } from '../../database/database-context.ts';
 import { Button } from '../../ui/button.tsx';
@@ -14,8 +13,8 @@ import { Screen, ScrollBody } from '../../ui/screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useCloseScreen } from '../../ui/use-close-screen.ts';
+import { DeleteButton } from '../common/delete-button.tsx';
 import { useDeleteAction } from '../common/use-delete-action.ts';
-import { WriteErrorNotice } from '../common/write-error-notice.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { FlowRow } from '../pumping-test/flow-row.tsx';
 import { FlowSheet } from '../pumping-test/flow-sheet.tsx';
@@ -65,14 +64,7 @@ export function PumpingTestResultScreen({ log, test }: { log: WellLog; test: Pum
           ))}
         </Section>
         <ReadingList test={test} />
-        {deleteAction.hasFailed && <WriteErrorNotice title="Could not delete" />}
-        <Button
-          variant="destructive"
-          icon={Trash}
-          label="Delete test"
-          isBusy={deleteAction.isPending}
-          onPress={() => deleteAction.startAction(test.id)}
-        />
+        <DeleteButton label="Delete test" action={deleteAction} recordId={test.id} />
       </ScrollBody>
       {isFlowSheetOpen && <FlowSheet test={test} onDismiss={() => setIsFlowSheetOpen(false)} />}
     </Screen>

@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '../../platform/services-context.ts';
 import { useAccount } from '../account/account-context.ts';
+import { addForegroundListener } from '../common/foreground-listener.ts';
 import { useQuery } from '../common/use-query.ts';
 import {
   createEntitlement,
@@ -38,14 +38,12 @@ export function EntitlementProvider({ children }: { children: ReactNode }) {
       entitlement.handleStoreResult(result).catch(logError);
     });
     const removeNetworkListener = network.addListener(startRefresh);
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') startRefresh();
-    });
+    const removeForegroundListener = addForegroundListener(startRefresh);
     startRefresh();
     return () => {
       removeStoreListener();
       removeNetworkListener();
-      appStateSubscription.remove();
+      removeForegroundListener();
     };
   }, [services, entitlement]);
 

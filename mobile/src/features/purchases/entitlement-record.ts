@@ -27,7 +27,7 @@ export function addPurchase(record: EntitlementRecord, claim: PurchaseClaim): En
   return { ...record, purchase: { claim, status: 'unverified' } };
 }
 
-/** Ignores a late answer about a claim that a newer purchase has replaced. */
+/** Ignores a late response about a claim that a newer purchase has replaced. */
 export function setPurchaseStatus(
   record: EntitlementRecord,
   claim: PurchaseClaim,

@@ -1,11 +1,11 @@
 import { isEqual } from 'es-toolkit';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { distinctUntilChanged, map, of, switchMap, type Observable } from 'rxjs';
 import { useDatabase } from '../../database/database-context.ts';
 import type { Database } from '../../database/types.ts';
 import { useServices } from '../../platform/services-context.ts';
 import type { LocalNotification } from '../../platform/services.ts';
+import { addForegroundListener } from '../common/foreground-listener.ts';
 import { planNotifications } from './plan-notifications.ts';
 
 function observePlan(
@@ -17,6 +17,7 @@ function observePlan(
       if (reminders.length === 0) return of([]);
       return database.observeWellList().pipe(
         map((wellList) => planNotifications(reminders, wellList, getCurrentTime())),
+        // Inside switchMap, so that the write after a permission grant schedules an equal plan.
         distinctUntilChanged<LocalNotification[]>(isEqual),
       );
     }),
@@ -40,13 +41,12 @@ export function useReminderSchedule(): void {
 
     let planSubscription = subscribeToPlan();
     // The date, the time zone and the permission can change while the app is inactive.
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') return;
+    const removeForegroundListener = addForegroundListener(() => {
       planSubscription.unsubscribe();
       planSubscription = subscribeToPlan();
     });
     return () => {
-      appStateSubscription.remove();
+      removeForegroundListener();
       planSubscription.unsubscribe();
     };
   }, [database, notifications, getCurrentTime, logError]);

@@ -1,4 +1,4 @@
-import { parseWallClockTime } from '@well/domain/records';
+import { formatLocalDate, parseWallClockTime } from '@well/domain/records';
 import { useServices } from '../../platform/services-context.ts';
 import { ChipGroup } from '../../ui/chip-group.tsx';
 import { Field } from '../../ui/field.tsx';
@@ -7,7 +7,6 @@ import type { Option } from '../../ui/segmented-control.tsx';
 import { PickerButton } from '../forms/picker-button.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import {
-  formatIsoDate,
   getPresetPeriod,
   isPeriodReversed,
   type PeriodPreset,
@@ -59,7 +58,7 @@ export function PeriodField({ value: { period, periodPreset }, onChange }: Perio
                   value={period[name] ? parseWallClockTime(period[name]) : getCurrentTime()}
                   isInvalid={isPeriodReversed(period)}
                   onChange={(date) =>
-                    onChange({ periodPreset, period: { ...period, [name]: formatIsoDate(date) } })
+                    onChange({ periodPreset, period: { ...period, [name]: formatLocalDate(date) } })
                   }
                 />
               </Field>

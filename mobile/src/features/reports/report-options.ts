@@ -1,4 +1,4 @@
-import { formatLocalTimestamp, getLocalDate } from '@well/domain/records';
+import { formatLocalDate } from '@well/domain/records';
 import { DEFAULT_SECTION_IDS, type ReportPeriod, type SectionId } from '@well/domain/reports';
 import { subMonths } from 'date-fns';
 
@@ -19,17 +19,13 @@ export const DEFAULT_REPORT_OPTIONS: ReportOptions = {
   sectionIds: DEFAULT_SECTION_IDS,
 };
 
-export function formatIsoDate(date: Date): string {
-  return getLocalDate(formatLocalTimestamp(date));
-}
-
 export function getPresetPeriod(
   preset: PeriodPreset,
   currentPeriod: ReportPeriod,
   now: Date,
 ): ReportPeriod {
   if (preset === 'custom') return currentPeriod;
-  return preset === 'all' ? {} : { startDate: formatIsoDate(subMonths(now, preset)) };
+  return preset === 'all' ? {} : { startDate: formatLocalDate(subMonths(now, preset)) };
 }
 
 export function isPeriodReversed({ startDate, endDate }: ReportPeriod): boolean {

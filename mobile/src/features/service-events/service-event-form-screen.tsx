@@ -8,18 +8,16 @@ import {
   type Well,
 } from '@well/domain/records';
 import { SERVICE_EVENT_HINTS, SERVICE_EVENT_LABELS } from '@well/domain/text';
-import Trash from 'lucide-react-native/icons/trash';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDatabase } from '../../database/database-context.ts';
 import { useServices } from '../../platform/services-context.ts';
-import { Button } from '../../ui/button.tsx';
 import { StackHeader } from '../../ui/header.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen, ScrollBody } from '../../ui/screen.tsx';
 import { useCloseScreen } from '../../ui/use-close-screen.ts';
+import { DeleteButton } from '../common/delete-button.tsx';
 import { useAsyncAction } from '../common/use-async-action.ts';
 import { useDeleteAction } from '../common/use-delete-action.ts';
-import { WriteErrorNotice } from '../common/write-error-notice.tsx';
 import { FormChoiceField } from '../forms/form-choice-fields.tsx';
 import { FormNumberField } from '../forms/form-number-field.tsx';
 import { FormTextField } from '../forms/form-text-field.tsx';
@@ -128,15 +126,8 @@ export function ServiceEventFormScreen({
             message={`The well’s total depth stays ${formatter.formatShortQuantity(well.totalDepthM, 'length')} if you change or delete this entry. Edit the well to correct it, or the siltation check will be wrong.`}
           />
         )}
-        {deleteAction.hasFailed && <WriteErrorNotice title="Could not delete" />}
         {original && (
-          <Button
-            variant="destructive"
-            icon={Trash}
-            label="Delete entry"
-            isBusy={deleteAction.isPending}
-            onPress={() => deleteAction.startAction(original.id)}
-          />
+          <DeleteButton label="Delete entry" action={deleteAction} recordId={original.id} />
         )}
       </ScrollBody>
       {discardSheet}

@@ -3,11 +3,11 @@ import { findLatestMeasurement, type Measurement, type Well } from '@well/domain
 import { getCrossSection } from '@well/domain/cross-section';
 import { getMostSevereDiagnosis, type Diagnoses } from '@well/domain/diagnostics';
 import { formatMeasurementValue, listQualifiers } from '@well/domain/text';
-import type { ReactNode } from 'react';
 import { useServices } from '../../platform/services-context.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Figure } from '../../ui/figure.tsx';
-import { Column, Row } from '../../ui/layout.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { Statistic } from '../../ui/statistic.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
@@ -22,28 +22,10 @@ const MAX_FULL_SIZE_VALUE_LENGTH = 5;
 /** Extends the status badge to the minimum touch target. */
 const BADGE_HIT_SLOP = 10;
 
-function Statistic({
-  label,
-  detail,
-  children,
-}: {
-  label: string;
-  detail?: string;
-  children: ReactNode;
-}) {
-  return (
-    <Column accessible>
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-      {children}
-      {detail !== undefined && (
-        <Text variant="caption" color="textMuted">
-          {detail}
-        </Text>
-      )}
-    </Column>
-  );
+function getMainVariant(valueText: string, isNarrowWindow: boolean) {
+  const isLongValue = valueText.length > MAX_FULL_SIZE_VALUE_LENGTH;
+  if (isNarrowWindow) return isLongValue ? 'heading' : 'title';
+  return isLongValue ? 'title' : 'figure';
 }
 
 function MeasuredStatistic({
@@ -57,11 +39,9 @@ function MeasuredStatistic({
 }) {
   const formatter = useFormatter();
   const figure = formatMeasurementValue(measurement, formatter);
-  const variants = useIsNarrowWindow()
-    ? (['title', 'heading'] as const)
-    : (['figure', 'title'] as const);
+  const isNarrowWindow = useIsNarrowWindow();
   const dateText = formatter.formatRecentDate(measurement.takenAt, useServices().getCurrentTime());
-  const mainVariant = variants[figure.value.length > MAX_FULL_SIZE_VALUE_LENGTH ? 1 : 0];
+  const mainVariant = getMainVariant(figure.value, isNarrowWindow);
   return (
     <Statistic label={label} detail={[dateText, ...listQualifiers(measurement)].join(' · ')}>
       <Figure variant={isMain ? mainVariant : 'heading'} {...figure} />

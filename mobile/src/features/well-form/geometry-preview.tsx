@@ -1,6 +1,6 @@
 import { isInRange, LIMITS } from '@well/domain/records';
 import { useWatch } from 'react-hook-form';
-import { Column } from '../../ui/layout.tsx';
+import { Statistic } from '../../ui/statistic.tsx';
 import { Text } from '../../ui/text.tsx';
 import { toOptionalNumber } from '../forms/form-values.ts';
 import { QuantityFigure } from '../preferences/quantity-figure.tsx';
@@ -18,12 +18,9 @@ export function GeometryPreview({ form }: { form: WellForm }) {
   if (totalDepthM === undefined || !isInRange(totalDepthM, LIMITS.totalDepthM)) return null;
   return (
     <CrossSectionCard section={{ ...geometry, totalDepthM, waterLevelM: passportStaticLevelM }}>
-      <Column>
-        <Text variant="caption" color="textMuted">
-          Depth from top of casing
-        </Text>
+      <Statistic label="Depth from top of casing">
         <QuantityFigure value={totalDepthM} quantity="length" />
-      </Column>
+      </Statistic>
       <Text variant="caption" color="textMuted">
         Drawn to scale. The pump, screen and water appear as you fill them in.
       </Text>

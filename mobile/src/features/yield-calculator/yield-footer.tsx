@@ -1,6 +1,7 @@
 import type { Well } from '@well/domain/records';
 import { Button } from '../../ui/button.tsx';
 import { Row } from '../../ui/layout.tsx';
+import type { ActionStatus } from '../common/use-async-action.ts';
 import { SaveFooter } from '../forms/save-footer.tsx';
 import type { Stopwatch } from './use-stopwatch.ts';
 
@@ -15,7 +16,7 @@ function getSaveLabel(well: Well | undefined): string {
 type YieldFooterProps = {
   well: Well | undefined;
   stopwatch: Stopwatch;
-  saveAction: { isPending: boolean; hasFailed: boolean };
+  saveAction: ActionStatus;
   onSave: () => void;
 };
 

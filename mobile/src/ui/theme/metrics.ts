@@ -1,4 +1,4 @@
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export type SpacingName = keyof typeof SPACING;
 
 export const RADII = { card: 20, button: 16, field: 14, tile: 12, pill: 999 };
