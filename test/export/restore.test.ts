@@ -72,6 +72,16 @@ it('restores the same records, files, settings and logo on an empty device', asy
   expect(await readSnapshot()).toEqual(expected);
 });
 
+it('does not transfer wellOrder to another device', async () => {
+  await database.deviceSettings.update({ ...LOGO, wellOrder: 'name' });
+  archive = await exportArchive(database);
+  await switchToEmptyDevice();
+
+  await restoreArchive(database, archive);
+
+  expect((await readSnapshot()).deviceSettings).toEqual(LOGO);
+});
+
 it('restores a deleted measurement under its successor id', async () => {
   const { measurement } = original;
   await database.measurements.markDeleted(measurement.id);

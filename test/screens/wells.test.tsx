@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { firstValueFrom } from 'rxjs';
 import { buildWellContent } from '../support/factories.ts';
 import { renderApp } from '../support/render-app.tsx';
 import { renderWell } from '../support/render-well.ts';
-import { fillFields, pressButton } from '../support/screen-actions.ts';
+import { fillFields, pressButton, selectOption } from '../support/screen-actions.ts';
 
 function insertWells(database) {
   return database.wells.insertMany([
@@ -43,6 +44,44 @@ it('shows the latest static level on the card', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('11.00 m to water')).toBeOnTheScreen();
+});
+
+describe('the sort order', () => {
+  async function sortByName() {
+    await pressButton('Sort wells');
+    await selectOption('Name');
+  }
+
+  it('is stored in deviceSettings', async () => {
+    const { database } = await renderApp({ seed: insertWells });
+
+    await sortByName();
+
+    expect(await firstValueFrom(database.deviceSettings.observe())).toEqual({ wellOrder: 'name' });
+  });
+
+  it('is read from deviceSettings at startup', async () => {
+    await renderApp({
+      seed: async (database) => {
+        await insertWells(database);
+        await database.deviceSettings.update({ wellOrder: 'name' });
+      },
+    });
+
+    await pressButton('Sort wells');
+
+    expect(screen.getByRole('radio', { name: 'Name' })).toBeChecked();
+  });
+
+  it('changes when its write fails', async () => {
+    const app = await renderApp({ seed: insertWells });
+    await app.controls.setState({ isWriteFailing: true });
+
+    await sortByName();
+    await pressButton('Sort wells');
+
+    expect(screen.getByRole('radio', { name: 'Name' })).toBeChecked();
+  });
 });
 
 it('shows that the phone is offline', async () => {

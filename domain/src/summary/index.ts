@@ -9,6 +9,8 @@ import {
 import { createTimelines, type Reading } from '../records/index.ts';
 import { downsampleSeries } from '../series/index.ts';
 
+export * from './well-order.ts';
+
 const SPARKLINE_PERIOD_MS = 730 * millisecondsInDay;
 const MAX_SPARKLINE_POINT_COUNT = 26;
 

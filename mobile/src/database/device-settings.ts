@@ -1,5 +1,6 @@
 import { archivedSettingsSchema } from '@well/domain/export';
 import { remindersSchema, type ReminderInterval } from '@well/domain/reminders';
+import { wellOrderSchema } from '@well/domain/summary';
 import { unionBy } from 'es-toolkit';
 import type { RxDatabase } from 'rxdb';
 import { map, startWith, switchMap, type Observable } from 'rxjs';
@@ -11,7 +12,10 @@ import { validateFields } from './validation.ts';
 
 const DOCUMENT_ID = 'settings';
 
-const deviceSettingsSchema = archivedSettingsSchema.shape({ reminders: remindersSchema });
+const deviceSettingsSchema = archivedSettingsSchema.shape({
+  reminders: remindersSchema,
+  wellOrder: wellOrderSchema,
+});
 
 export type DeviceSettingsRepository = {
   observe: () => Observable<DeviceSettings>;

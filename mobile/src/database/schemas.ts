@@ -1,6 +1,6 @@
 import type { Reminder } from '@well/domain/reminders';
 import type { RecordMetadata } from '@well/domain/records';
-import type { WellSummary } from '@well/domain/summary';
+import type { WellOrder, WellSummary } from '@well/domain/summary';
 import type { CollectionName } from '@well/domain/sync';
 import type { RxJsonSchema } from 'rxdb';
 
@@ -104,7 +104,11 @@ export const SYNC_PROGRESS_SCHEMA: DocumentSchema<SyncProgressDocument> = {
 };
 
 /** The settings that are never synced. */
-export type DeviceSettings = { reportLogoDataUri?: string; reminders?: Reminder[] };
+export type DeviceSettings = {
+  reportLogoDataUri?: string;
+  reminders?: Reminder[];
+  wellOrder?: WellOrder;
+};
 
 export type DeviceSettingsDocument = { id: string; settings: DeviceSettings };
 

@@ -1,10 +1,9 @@
 import type { ReminderInterval } from '@well/domain/reminders';
-import { useMemo } from 'react';
 import { useDatabase } from '../../database/database-context.ts';
 import { useServices } from '../../platform/services-context.ts';
 import { useAsyncAction } from '../common/use-async-action.ts';
 import { usePermission } from '../common/use-permission.ts';
-import { useQuery } from '../common/use-query.ts';
+import { useDeviceSettings } from '../preferences/use-device-settings.ts';
 import type { WellLog } from '../wells/well-loader.tsx';
 import { listReminderTimes } from './reminder-times.ts';
 
@@ -15,7 +14,7 @@ export function useWellReminder({ well, measurements }: WellLog) {
   const { notifications, getCurrentTime } = useServices();
   const { deviceSettings } = useDatabase();
   const permission = usePermission(notifications.permission);
-  const query = useQuery(useMemo(() => deviceSettings.observe(), [deviceSettings]));
+  const query = useDeviceSettings();
 
   // The choice is stored after a denial too, and takes effect once notifications are allowed.
   const saveAction = useAsyncAction(async (newInterval: ReminderInterval | undefined) => {

@@ -1,6 +1,5 @@
 import { MAX_CONTACT_LINE_LENGTH, MAX_NAME_LENGTH } from '@well/domain/records';
 import { pickBy } from 'es-toolkit';
-import { useMemo } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useDatabase } from '../../database/database-context.ts';
 import { StackHeader } from '../../ui/header.tsx';
@@ -9,12 +8,12 @@ import { Text } from '../../ui/text.tsx';
 import { useCloseScreen } from '../../ui/use-close-screen.ts';
 import { QueryFallback } from '../common/query-fallback.tsx';
 import { useAsyncAction } from '../common/use-async-action.ts';
-import { useQuery } from '../common/use-query.ts';
 import { FormTextField } from '../forms/form-text-field.tsx';
 import { toOptionalText } from '../forms/form-values.ts';
 import { SaveFooter } from '../forms/save-footer.tsx';
 import { useDiscardGuard } from '../forms/use-discard-guard.tsx';
 import { usePreferences } from '../preferences/preferences-provider.tsx';
+import { useDeviceSettings } from '../preferences/use-device-settings.ts';
 import { LogoField } from './logo-field.tsx';
 
 type LetterheadValues = {
@@ -88,8 +87,7 @@ function LetterheadForm({ storedLogoDataUri }: { storedLogoDataUri?: string }) {
 }
 
 export function LetterheadScreen() {
-  const { deviceSettings } = useDatabase();
-  const query = useQuery(useMemo(() => deviceSettings.observe(), [deviceSettings]));
+  const query = useDeviceSettings();
   if (query.status === 'ready')
     return <LetterheadForm storedLogoDataUri={query.data.reportLogoDataUri} />;
   return (

@@ -5,7 +5,7 @@ import { Card } from '../../ui/card.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { WellCrossSection } from './well-cross-section.tsx';
 
-const MAX_WINDOW_WIDTH_SHARE = 0.41;
+const MAX_WINDOW_WIDTH_FRACTION = 0.41;
 const MIN_TEXT_WIDTH = 104;
 
 /** Shows the cross-section with text beside it, or below it when the text is enlarged. */
@@ -22,7 +22,7 @@ export function CrossSectionCard({
       <Row wrap gap="md" justify="center">
         <WellCrossSection
           section={section}
-          width={Math.min(CROSS_SECTION_SIZE.width, width * MAX_WINDOW_WIDTH_SHARE)}
+          width={Math.min(CROSS_SECTION_SIZE.width, width * MAX_WINDOW_WIDTH_FRACTION)}
         />
         <Column
           gap="md"

@@ -1,26 +1,27 @@
-import { useEffect, useState } from 'react';
+import type { WellOrder } from '@well/domain/summary';
+import { useState } from 'react';
+import { useDatabase } from '../../database/database-context.ts';
 import { useServices } from '../../platform/services-context.ts';
-import { isWellOrder, type WellOrder } from './well-search.ts';
+import { useDeviceSettings } from '../preferences/use-device-settings.ts';
 
-const STORAGE_KEY = 'wellOrder';
 const DEFAULT_ORDER: WellOrder = 'severity';
 
-/** Keeps the order in the device's key-value store. order is undefined until it has been read. */
+/** Stores the order in deviceSettings. A selection applies even if its write fails. */
 export function useWellOrder() {
-  const { secureStore, logError } = useServices();
-  const [order, setOrder] = useState<WellOrder>();
+  const { logError } = useServices();
+  const { deviceSettings } = useDatabase();
+  const query = useDeviceSettings();
+  const [selectedOrder, setSelectedOrder] = useState<WellOrder>();
+  const storedOrder = query.status === 'ready' ? query.data.wellOrder : undefined;
 
-  useEffect(() => {
-    void secureStore
-      .getItem(STORAGE_KEY)
-      .catch(logError)
-      .then((storedValue) => setOrder(isWellOrder(storedValue) ? storedValue : DEFAULT_ORDER));
-  }, [secureStore, logError]);
-
-  function changeOrder(nextOrder: WellOrder) {
-    setOrder(nextOrder);
-    secureStore.setItem(STORAGE_KEY, nextOrder).catch(logError);
+  function changeOrder(wellOrder: WellOrder) {
+    setSelectedOrder(wellOrder);
+    deviceSettings.update({ wellOrder }).catch(logError);
   }
 
-  return { order, changeOrder };
+  return {
+    isLoading: query.status === 'loading',
+    order: selectedOrder ?? storedOrder ?? DEFAULT_ORDER,
+    changeOrder,
+  };
 }

@@ -22,7 +22,7 @@ export function WellList({ items }: { items: WellListItem[] }) {
   const router = useRouter();
   const colors = useColors();
   const [searchText, setSearchText] = useState('');
-  const { order, changeOrder } = useWellOrder();
+  const { isLoading, order, changeOrder } = useWellOrder();
   const addButton = (
     <Button label="Add well" icon={Plus} onPress={() => router.navigate('/wells/new')} />
   );
@@ -40,7 +40,7 @@ export function WellList({ items }: { items: WellListItem[] }) {
       </ScrollBody>
     );
   }
-  if (order === undefined) return <LoadingState />;
+  if (isLoading) return <LoadingState />;
 
   return (
     <>

@@ -1,9 +1,9 @@
+import type { WellOrder } from '@well/domain/summary';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState } from 'react';
 import { IconButton } from '../../ui/button.tsx';
 import { RadioList } from '../../ui/radio-list.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
-import type { WellOrder } from './well-search.ts';
 
 const ORDER_OPTIONS: { value: WellOrder; label: string; description: string }[] = [
   { value: 'severity', label: 'Severity', description: 'Warnings first' },

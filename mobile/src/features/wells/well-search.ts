@@ -1,4 +1,5 @@
 import { compareBySeverity } from '@well/domain/diagnostics';
+import type { WellOrder } from '@well/domain/summary';
 import { deburr } from 'es-toolkit/string';
 import type { WellListItem } from '../../database/types.ts';
 
@@ -11,18 +12,12 @@ function getLastMeasuredMs({ summary: { lastMeasuredAt } }: WellListItem): numbe
   return lastMeasuredAt === undefined ? Number.MIN_SAFE_INTEGER : Date.parse(lastMeasuredAt);
 }
 
-const COMPARATORS = {
+const COMPARATORS: Record<WellOrder, Comparator> = {
   severity: (first, second) =>
     compareBySeverity(first.summary.worstDiagnosis, second.summary.worstDiagnosis),
   lastMeasured: (first, second) => getLastMeasuredMs(second) - getLastMeasuredMs(first),
   name: (first, second) => nameCollator.compare(first.well.name, second.well.name),
-} satisfies Record<string, Comparator>;
-
-export type WellOrder = keyof typeof COMPARATORS;
-
-export function isWellOrder(value: unknown): value is WellOrder {
-  return Object.keys(COMPARATORS).some((order) => order === value);
-}
+};
 
 /** Removes case and accents. NFD covers non-Latin scripts; deburr also maps letters such as ø. */
 function normalizeForSearch(text: string): string {
