@@ -19,6 +19,16 @@ test('new well', async ({ page }) => {
   await captureScreen(page, 'well-form-discard');
 });
 
+test('client well while sharing is on', async ({ page }) => {
+  await openApp(page, { url: '/wells/new' });
+  await waitForText(page, 'New well');
+  await page.evaluate(() => window.dev!.database.settings.update({ shareToMap: true }));
+  await fillFields(page, { Client: 'Novak Farm' });
+  await captureScreen(page, 'well-form-client', {
+    enterState: () => scrollToText(page, 'Switch this off once your client agrees'),
+  });
+});
+
 test('edit and delete', async ({ page }) => {
   await openApp(page, { hasSampleWells: true, url: (ids) => `/wells/${ids['Garden well']}/edit` });
   await waitForText(page, 'Edit well');

@@ -48,7 +48,7 @@ export function SharingConsentSheet({ wells, onClose }: { wells: Well[]; onClose
         />
       </Column>
       <Text>
-        {`${formatSharingCounts(wells, 'will be shared')} New wells, also for clients, are shared unless you leave them out. Stop at any time: changes show within a day of syncing.`}
+        {`${formatSharingCounts(wells, 'will be shared')} Your own new wells are shared unless you leave them out. New client wells stay out until you include them. Stop at any time: changes show within a day of syncing.`}
       </Text>
       {clientWellCount > 0 && (
         <Card isList>

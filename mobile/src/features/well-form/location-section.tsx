@@ -11,7 +11,6 @@ import { Section } from '../../ui/section.tsx';
 import { OpenSettingsButton } from '../common/open-settings-button.tsx';
 import { useAsyncAction } from '../common/use-async-action.ts';
 import { usePermission } from '../common/use-permission.ts';
-import { FormSwitchRow } from '../forms/form-choice-fields.tsx';
 import { FormNumberField } from '../forms/form-number-field.tsx';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { getAppliedGpsFix, type WellForm } from './well-form-values.ts';
@@ -98,12 +97,6 @@ export function LocationSection({ form }: { form: WellForm }) {
         />
       </FieldRow>
       {accuracyM !== undefined && <AccuracyBadge accuracyM={accuracyM} />}
-      <FormSwitchRow
-        control={control}
-        name="excludeFromMap"
-        title="Leave out of the regional map"
-        description="This well is not counted, even if you share your wells."
-      />
     </Section>
   );
 }

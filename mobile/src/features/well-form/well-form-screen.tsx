@@ -11,9 +11,11 @@ import { SaveFooter } from '../forms/save-footer.tsx';
 import { useDiscardGuard } from '../forms/use-discard-guard.tsx';
 import { BasicFields } from './basic-fields.tsx';
 import { DeleteWellButton } from './delete-well-button.tsx';
-import { EquipmentSection, OwnerSection, PassportSection } from './detail-sections.tsx';
+import { EquipmentSection } from './equipment-section.tsx';
 import { GeometryPreview } from './geometry-preview.tsx';
 import { LocationSection } from './location-section.tsx';
+import { OwnerSection } from './owner-section.tsx';
+import { PassportSection } from './passport-section.tsx';
 import { useLinkedFieldFocus } from './use-linked-field-focus.ts';
 import { useStoredDepthConversion } from './use-stored-depth-conversion.ts';
 import {
@@ -60,7 +62,7 @@ export function WellFormScreen({ well }: { well?: Well }) {
         <EquipmentSection form={form} />
         <PassportSection form={form} />
         <LocationSection form={form} />
-        <OwnerSection form={form} />
+        <OwnerSection form={form} well={well} />
         {well && (
           <DeleteWellButton
             well={well}
