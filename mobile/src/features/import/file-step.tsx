@@ -30,10 +30,10 @@ export function FileStep({
   onRead: (file: ImportFile) => void;
 }) {
   const { pickFile } = useServices();
-  const [rejection, setRejection] = useState<{ title: string; message: string }>();
+  const [fileError, setFileError] = useState<{ title: string; message: string }>();
 
   const readAction = useAsyncAction(async () => {
-    setRejection(undefined);
+    setFileError(undefined);
     const file = await pickFile();
     if (!file) return;
     try {
@@ -41,7 +41,7 @@ export function FileStep({
       onRead({ name: file.name, preview: await previewImport(await file.readBytes()) });
     } catch (error) {
       if (!(error instanceof ImportError)) throw error;
-      setRejection({
+      setFileError({
         title: `Cannot import ${quoteText(file.name)}`,
         message: describeFileError(error),
       });
@@ -50,7 +50,7 @@ export function FileStep({
 
   const footer = (
     <>
-      {rejection && <Notice tone="warning" {...rejection} />}
+      {fileError && <Notice tone="warning" {...fileError} />}
       {readAction.hasFailed && (
         <Notice
           tone="warning"

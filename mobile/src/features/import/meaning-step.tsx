@@ -38,8 +38,8 @@ type MeaningStepProps = {
 
 function findMissingAnswer(questions: Question[], answers: Partial<Answers>): string | undefined {
   if (answers.meaning === 'pressure_head') return 'Pressure head cannot be imported.';
-  const openQuestion = questions.find((question) => answers[question] === undefined);
-  return openQuestion && MISSING_ANSWER_TEXTS[openQuestion];
+  const unansweredQuestion = questions.find((question) => answers[question] === undefined);
+  return unansweredQuestion && MISSING_ANSWER_TEXTS[unansweredQuestion];
 }
 
 export function MeaningStep({ log, mappedTable, previous, onBack, onContinue }: MeaningStepProps) {

@@ -19,7 +19,7 @@ function findClearX(label: EchoLabel, labels: readonly EchoLabel[]): number {
   return neighbour ? neighbour.x + Math.sign(label.x - neighbour.x) * HALF_WIDTH : label.x;
 }
 
-/** Fits labels into the plot. Of two that overlap, water wins, and otherwise the taller echo. */
+/** Fits labels into the plot. Of two that overlap, it keeps the water label, or else the taller echo. */
 export function arrangeLabels(labels: readonly EchoLabel[], plotWidth: number): EchoLabel[] {
   const xRange = { min: HALF_WIDTH, max: plotWidth - HALF_WIDTH };
   const rankedLabels = labels

@@ -9,7 +9,7 @@ import { ECHO_LABEL_SIZE, arrangeLabels, type EchoLabel } from './echo-labels.ts
 const HEIGHT = 164;
 const PEAK_Y = 30;
 const BASELINE_Y = 140;
-/** The room that an axis label needs to the right of its tick. */
+/** The width that an axis label needs to the right of its tick. */
 const TICK_LABEL_MARGIN = 20;
 const ECHO_NAMES = { water: 'Water', fitting: 'Fitting', repeat: 'Repeat' };
 

@@ -1,4 +1,5 @@
 import type { Control } from 'react-hook-form';
+import type { ActionStatus } from '../common/use-async-action.ts';
 import type { WellLog } from '../wells/well-loader.tsx';
 import type { MeterFormValues, TimedReading } from './meter-form.ts';
 import type { MeterActions } from './use-meter-session.ts';
@@ -13,11 +14,9 @@ export type MeterController = MeterActions & {
    */
   isEmbedded?: boolean;
   saveLabel: string;
-  saveAction: { isPending: boolean; hasFailed: boolean };
+  saveAction: ActionStatus;
   /** The takenAt of the tracked reading that was saved last. */
   savedTakenAt?: string;
-  startMeasurement: () => void;
-  startTracking: () => void;
   saveReading: (timedReading: TimedReading) => void;
   openManualEntry: () => void;
   /** Replaces the default action of leaving the screen. */

@@ -11,13 +11,15 @@ import { SaveFooter } from '../forms/save-footer.tsx';
 import { CandidatePicker } from './candidate-picker.tsx';
 import { nameCandidateEchoes, orderCandidates } from './candidates.ts';
 import { EchoCard } from './echo-card.tsx';
+import { LevelChangeRow } from './level-change-row.tsx';
 import { LevelFigure } from './level-figure.tsx';
 import { LowConfidenceNotice } from './low-confidence-notice.tsx';
 import type { MeterController } from './meter-controller.ts';
 import { LevelKindControl, ManualEntryButton, WaterConditionRows } from './meter-controls.tsx';
 import { MeterFrame } from './meter-frame.tsx';
 import type { FinishedState } from './meter-states.ts';
-import { LevelChangeRow, ReadingQuality, ResultActions } from './result-details.tsx';
+import { ReadingQuality } from './reading-quality.tsx';
+import { ResultActions } from './result-actions.tsx';
 
 type ResultViewProps = {
   meter: MeterController;

@@ -33,17 +33,10 @@ export function TrackingPlot({ points }: { points: TrackedLevel[] }) {
     y: getY(levelM * unitScale),
   }));
   const durationMin = (last.timeMs - first.timeMs) / 60_000;
-  const [firstText, lastText] = [first, last].map(({ levelM }) =>
-    formatter.formatQuantity(levelM, 'length'),
-  );
-  const summary = [
-    'Depth to water went from',
-    firstText,
-    'to',
-    lastText,
-    'in',
-    formatter.formatShortQuantity(durationMin, 'minutes'),
-  ].join(' ');
+  const firstText = formatter.formatQuantity(first.levelM, 'length');
+  const lastText = formatter.formatQuantity(last.levelM, 'length');
+  const durationText = formatter.formatShortQuantity(durationMin, 'minutes');
+  const summary = `Depth to water went from ${firstText} to ${lastText} in ${durationText}`;
 
   return (
     <Plot height={HEIGHT} summary={summary}>

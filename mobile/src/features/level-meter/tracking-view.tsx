@@ -22,7 +22,7 @@ import { LevelKindControl, WaterConditionRows } from './meter-controls.tsx';
 import { MeterFrame } from './meter-frame.tsx';
 import type { TrackingState } from './meter-states.ts';
 import { PhoneOverWell } from './phone-over-well.tsx';
-import { ReadingQuality } from './result-details.tsx';
+import { ReadingQuality } from './reading-quality.tsx';
 import { TrackingPlot } from './tracking-plot.tsx';
 
 /** A slower change cannot be told from the scatter of a minute of readings. */

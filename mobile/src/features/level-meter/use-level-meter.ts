@@ -53,7 +53,7 @@ export function useLevelMeter() {
     setState(getErrorState);
   }
 
-  function followStates(states: Observable<MeterState>) {
+  function subscribeToStates(states: Observable<MeterState>) {
     // A permission request can resolve after the screen has closed, when nothing would unsubscribe.
     if (!isFocusedRef.current) return;
     subscriptionRef.current?.unsubscribe();
@@ -61,11 +61,11 @@ export function useLevelMeter() {
   }
 
   function startMeasurement(acoustics: WellAcoustics) {
-    followStates(observeMeasurementStates(services, acoustics));
+    subscribeToStates(observeMeasurementStates(services, acoustics));
   }
 
   function startTracking(acoustics: WellAcoustics) {
-    followStates(observeTrackingStates(services, acoustics, state));
+    subscribeToStates(observeTrackingStates(services, acoustics, state));
   }
 
   function showGuidance() {

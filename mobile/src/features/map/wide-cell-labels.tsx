@@ -31,11 +31,11 @@ function getLabelCoordinates({ bounds }: MapCell, region: Region): Coordinates |
   const east = Math.min(cellEast, wrapLongitude(center.lon) + lonSpanDeg / 2);
   const south = Math.max(cellSouth, center.lat - latSpanDeg * (0.5 - ATTRIBUTION_FRACTION));
   const north = Math.min(cellNorth, center.lat + latSpanDeg / 2);
-  const hasRoom =
+  const canFitLabel =
     (east - west) / lonSpanDeg >= MIN_WIDTH_FRACTION &&
     (north - south) / latSpanDeg >= MIN_HEIGHT_FRACTION;
   // The lower quarter is clear of the legend and of the marker at the map's centre.
-  return hasRoom ? { lat: south + (north - south) / 4, lon: (west + east) / 2 } : undefined;
+  return canFitLabel ? { lat: south + (north - south) / 4, lon: (west + east) / 2 } : undefined;
 }
 
 export function createWideCellLabels(cells: MapCell[], region: Region): MapMarker[] {

@@ -31,7 +31,7 @@ export function SetupScreen({ log }: { log: WellLog }) {
 
   const submitForm = form.handleSubmit(async (values) => {
     Keyboard.dismiss();
-    // After a refusal, the test prompts for tape readings.
+    // If the permission is denied, the test prompts for tape readings.
     if (values.method === 'acoustic') await audio.permission.requestAccess().catch(logError);
     const draft = createTestDraft(values, acousticLevel);
     const takenAt = formatLocalTimestamp(getCurrentTime());

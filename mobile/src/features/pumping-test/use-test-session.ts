@@ -114,7 +114,6 @@ export function useTestSession(queriedTest: PumpingTest, well: Well) {
     isAtLimit,
     isRecording,
     isTapeDue: isDue && method === 'manual' && !isReadyToStop,
-    isReadingRequested: readingRequestS !== undefined,
     isStopRequested: stopRequestS !== undefined,
     isReadyToStop,
     getElapsedS,
