@@ -1,14 +1,11 @@
-import { openApp } from './support/dev-app.ts';
 import { expect, test } from './support/fixtures.ts';
 import { fillFields, pressButton } from './support/page-actions.ts';
+import { openFirstWellForm } from './support/well-actions.ts';
 
 test('a guest adds a well, measures by sound and finds the level after a restart', async ({
   page,
 }) => {
-  await openApp(page, { isDisclaimerAccepted: false });
-
-  await pressButton(page, 'Use without account');
-  await pressButton(page, 'Add well');
+  await openFirstWellForm(page);
   await fillFields(page, { Name: 'Garden well', 'Total depth': '40' });
   await pressButton(page, 'Save well');
   await pressButton(page, 'Measure level');

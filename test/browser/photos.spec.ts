@@ -1,12 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures.ts';
-import { pressButton, waitForText } from './support/page-actions.ts';
-import {
-  getPhotoTiles,
-  openPhotosTab,
-  selectPhotosTab,
-  takePhotos,
-} from './support/photo-actions.ts';
+import { pressButton, selectTab, waitForText } from './support/page-actions.ts';
+import { getPhotoTiles, openPhotosTab, takePhotos } from './support/photo-actions.ts';
 
 const GESTURE_STEP_COUNT = 10;
 const LARGE_IMAGE_FILE = {
@@ -41,7 +36,7 @@ test('keeps downscaled library photos across a reload', async ({ page }) => {
   await expect(getPhotoTiles(page)).toHaveCount(2);
 
   await page.reload();
-  await selectPhotosTab(page);
+  await selectTab(page, 'Photos');
 
   await expect(getPhotoTiles(page).locator('img').nth(1)).toHaveJSProperty('naturalWidth', 2048);
 });
@@ -50,7 +45,7 @@ test('shows the next photo after a swipe', async ({ page }) => {
   await takePhotos(page, 2);
   // FlashList recycles cells, so only a newly mounted grid has its tiles in document order.
   await page.reload();
-  await selectPhotosTab(page);
+  await selectTab(page, 'Photos');
   await getPhotoTiles(page).first().click();
   await waitForText(page, '1 of 2');
   await page.locator('img:visible').first().waitFor();

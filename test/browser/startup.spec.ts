@@ -1,11 +1,12 @@
 import { openApp } from './support/dev-app.ts';
 import { expect, test } from './support/fixtures.ts';
+import { pressButton } from './support/page-actions.ts';
 
 test('sample wells from the control panel persist after a reload', async ({ page }) => {
   await openApp(page);
 
-  await page.getByRole('button', { name: 'Dev controls' }).click();
-  await page.getByRole('button', { name: 'Load sample wells' }).click();
+  await pressButton(page, 'Dev controls');
+  await pressButton(page, 'Load sample wells');
   await expect(page.getByRole('heading', { name: 'Dev controls' })).toBeHidden();
   await page.reload();
 

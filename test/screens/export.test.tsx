@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { Services } from '../../mobile/src/platform/services.ts';
 import {
   buildArchive,
@@ -9,7 +9,7 @@ import {
 import { buildMeasurement, buildWell } from '../support/factories.ts';
 import { buildPickedFile } from '../support/picked-file.ts';
 import { renderApp } from '../support/render-app.tsx';
-import { pressButton, selectOption } from '../support/screen-actions.ts';
+import { pressButton, selectOption, selectTab } from '../support/screen-actions.ts';
 
 async function renderExport(services: Partial<Services> = {}) {
   const savedFiles: Buffer[] = [];
@@ -25,10 +25,6 @@ async function renderExport(services: Partial<Services> = {}) {
   return { app, savedFiles };
 }
 
-async function openTab(name: string) {
-  await userEvent.press(await screen.findByRole('tab', { name }));
-}
-
 async function renderRestore(content?: string) {
   const well = buildWell();
   const archive = await buildArchive({
@@ -38,7 +34,7 @@ async function renderRestore(content?: string) {
   const { app } = await renderExport({
     pickFile: async () => buildPickedFile('archive.zip', content ?? archive),
   });
-  await openTab('Restore');
+  await selectTab('Restore');
   return app;
 }
 
@@ -53,7 +49,7 @@ it('saves a readable archive', async () => {
 
 it('shares the selected table', async () => {
   const { sharedFiles } = (await renderExport()).app.sideEffects;
-  await openTab('Spreadsheet');
+  await selectTab('Spreadsheet');
   await selectOption('Service work');
 
   await pressButton('Share');

@@ -29,15 +29,26 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('saves one reading on request and keeps tracking', async () => {
-  const app = await startTracking('clearEcho');
-  await screen.findByText('Steady');
+describe('saving a reading', () => {
+  async function saveTrackedLevel() {
+    const app = await startTracking('clearEcho');
+    await screen.findByText('Steady');
+    await pressButton('Save level');
+    await screen.findByText('Static level saved');
+    return app;
+  }
 
-  await pressButton('Save level');
-  await screen.findByText('Static level saved');
+  it('stores one measurement', async () => {
+    const app = await saveTrackedLevel();
 
-  expect(await app.getStoredMeasurements()).toHaveLength(1);
-  expect(app.isMicrophoneOpen()).toBe(true);
+    expect(await app.getStoredMeasurements()).toHaveLength(1);
+  });
+
+  it('keeps tracking', async () => {
+    const app = await saveTrackedLevel();
+
+    expect(app.isMicrophoneOpen()).toBe(true);
+  });
 });
 
 it('keeps the screen awake only while it runs', async () => {

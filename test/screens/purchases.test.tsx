@@ -21,12 +21,19 @@ function renderSettings(options: Parameters<typeof renderApp>[0] = {}) {
 }
 
 describe('the store', () => {
-  it('unlocks and finishes the transaction in a build without a server', async () => {
-    const app = await renderSettings();
+  it('unlocks in a build without a server', async () => {
+    await renderSettings();
 
     await buyAdFree();
 
     expect(screen.getByText(CONFIRMED_TEXT)).toBeOnTheScreen();
+  });
+
+  it('finishes the transaction in a build without a server', async () => {
+    const app = await renderSettings();
+
+    await buyAdFree();
+
     expect(app.controls.getState().storePurchase?.isFinished).toBe(true);
   });
 

@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test';
 import { insertWell, loadUrl, openApp } from '../browser/support/dev-app.ts';
 import { expect, test } from '../browser/support/fixtures.ts';
+import { selectOption, selectTab } from '../browser/support/page-actions.ts';
 import { captureScreen } from './support/capture-screen.ts';
 
 const FULL_HEIGHT = { height: 1200 };
 
 async function openCharts(page: Page, range = '1 year') {
-  await page.getByRole('tab', { name: 'Charts' }).click();
-  await page.getByRole('radio', { name: range }).click();
+  await selectTab(page, 'Charts');
+  await selectOption(page, range);
 }
 
 async function openNewWell(page: Page, measurements: Parameters<typeof insertWell>[2]) {

@@ -57,9 +57,6 @@ for (const [state, measurements] of Object.entries(LOGS)) {
 
 test('service work', async ({ page }) => {
   await openApp(page, { hasSampleWells: true });
-  await pressButton(page, 'Sort wells');
-  await captureScreen(page, 'wells-sort');
-  await selectOption(page, 'Name');
   await pressButton(page, /^Garden well/);
   await pressButton(page, 'Add');
   await captureScreen(page, 'well-detail-add');

@@ -1,12 +1,12 @@
 import { setControls } from '../browser/support/dev-app.ts';
 import { test } from '../browser/support/fixtures.ts';
-import { fillFields, pressButton, waitForText } from '../browser/support/page-actions.ts';
 import {
-  getPhotoTiles,
-  openPhotosTab,
-  selectPhotosTab,
-  takePhotos,
-} from '../browser/support/photo-actions.ts';
+  fillFields,
+  pressButton,
+  selectTab,
+  waitForText,
+} from '../browser/support/page-actions.ts';
+import { getPhotoTiles, openPhotosTab, takePhotos } from '../browser/support/photo-actions.ts';
 import { captureScreen } from './support/capture-screen.ts';
 
 test.beforeEach(({ page }) => openPhotosTab(page));
@@ -47,7 +47,7 @@ test('missing file', async ({ page }) => {
     for (const cacheName of await caches.keys()) await caches.delete(cacheName);
   });
   await page.reload();
-  await selectPhotosTab(page);
+  await selectTab(page, 'Photos');
   await waitForText(page, 'Photo missing');
   await captureScreen(page, 'photos-missing');
   await getPhotoTiles(page).click();

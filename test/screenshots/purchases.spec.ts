@@ -48,7 +48,7 @@ test('store outcomes', async ({ page }) => {
   }
 });
 
-test('server answers', async ({ page }) => {
+test('server responses', async ({ page }) => {
   const storePurchase = {
     purchaseToken: 'invalid',
     status: 'purchased',

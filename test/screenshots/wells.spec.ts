@@ -1,6 +1,6 @@
 import { insertWell, openApp } from '../browser/support/dev-app.ts';
 import { test } from '../browser/support/fixtures.ts';
-import { fillFields, waitForText } from '../browser/support/page-actions.ts';
+import { fillFields, pressButton, waitForText } from '../browser/support/page-actions.ts';
 import { captureScreen } from './support/capture-screen.ts';
 import { LONG_NAME_WELL } from './support/long-name-well.ts';
 
@@ -22,6 +22,12 @@ test('list and search', async ({ page }) => {
   await captureScreen(page, 'wells-list');
   await fillFields(page, { 'Search wells or clients': 'Lakeside' });
   await captureScreen(page, 'wells-no-match');
+});
+
+test('sort order', async ({ page }) => {
+  await openApp(page, { hasSampleWells: true });
+  await pressButton(page, 'Sort wells');
+  await captureScreen(page, 'wells-sort');
 });
 
 test('offline with a long name', async ({ page }) => {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Measurement, RecordContent, Well } from '@well/domain/records';
 import type { DevState } from '../../../dev/fakes/dev-controls.ts';
 import { buildMeasurementContent, buildWellContent } from '../../support/factories.ts';
+import { pressButton } from './page-actions.ts';
 
 type OpenAppOptions = {
   isDisclaimerAccepted?: boolean;
@@ -61,6 +62,6 @@ export async function openApp(page: Page, options: OpenAppOptions = {}): Promise
 /** Signs in through Settings, and waits for the first sync. */
 export async function signIn(page: Page): Promise<void> {
   await loadUrl(page, '/settings');
-  await page.getByRole('button', { name: 'Continue with Google' }).click();
+  await pressButton(page, 'Continue with Google');
   await page.getByText('Synced', { exact: true }).filter({ visible: true }).waitFor();
 }

@@ -1,20 +1,16 @@
 import { expect, type Page } from '@playwright/test';
 import { insertWell, loadUrl, openApp } from './dev-app.ts';
-import { pressButton } from './page-actions.ts';
+import { pressButton, selectTab } from './page-actions.ts';
 
 export function getPhotoTiles(page: Page) {
   return page.getByRole('button', { name: /^Photo from/ });
-}
-
-export async function selectPhotosTab(page: Page) {
-  await page.getByRole('tab', { name: 'Photos' }).click();
 }
 
 /** Opens the Photos tab of a new well. */
 export async function openPhotosTab(page: Page) {
   await openApp(page);
   await loadUrl(page, `/wells/${await insertWell(page)}`);
-  await selectPhotosTab(page);
+  await selectTab(page, 'Photos');
 }
 
 /** Fills an empty grid with photoCount photos from the camera stand-in. */
