@@ -60,7 +60,7 @@ it('reports an invalid record and pushes the others', async ({ device, well }) =
 
   expect(await device.runSync()).toMatchObject({
     pendingIds: new Set([id]),
-    rejections: [{ collection: 'measurements', id, wellId: well.id }],
+    rejectedRecords: [{ collection: 'measurements', id, wellId: well.id }],
   });
 });
 
@@ -70,7 +70,7 @@ it('pushes a rejected record again after an edit', async ({ device, well }) => {
 
   await device.database.measurements.update(id, { valueM: 10 });
 
-  expect(await device.runSync()).toMatchObject({ pendingIds: new Set(), rejections: [] });
+  expect(await device.runSync()).toMatchObject({ pendingIds: new Set(), rejectedRecords: [] });
 });
 
 it('retries a measurement that reaches the server before its well', async ({ device }) => {

@@ -5,7 +5,7 @@ import {
   type ServiceEvent,
   type Well,
 } from '../records/index.ts';
-import { KIND_LABELS, SERVICE_EVENT_LABELS } from '../text/index.ts';
+import { MEASUREMENT_KIND_LABELS, SERVICE_EVENT_LABELS } from '../text/index.ts';
 import {
   createQuantityColumn,
   createTextColumn,
@@ -44,7 +44,7 @@ export function formatMeasurementsCsv(
 ): string {
   const { formatter } = options;
   const columns: CsvColumn<Measurement>[] = [
-    createTextColumn('Kind', ({ kind }) => KIND_LABELS[kind]),
+    createTextColumn('Kind', ({ kind }) => MEASUREMENT_KIND_LABELS[kind]),
     createQuantityColumn(formatter, 'Depth below casing top', 'valueM', 'length'),
     createTextColumn('Status', ({ levelStatus }) => levelStatus),
     createQuantityColumn(formatter, 'Flow', 'flowM3h', 'flow'),

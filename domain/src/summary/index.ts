@@ -18,7 +18,7 @@ const MAX_SPARKLINE_POINT_COUNT = 26;
 export type WellSummary = {
   lastMeasuredAt?: string;
   lastStaticLevel?: Pick<Reading, 'takenAt' | 'valueM' | 'levelStatus' | 'confidence'>;
-  worstDiagnosis: Pick<Diagnosis, 'rule' | 'state'>;
+  mostSevereDiagnosis: Pick<Diagnosis, 'rule' | 'state'>;
   /** The static levels of the two years up to the latest one. */
   sparkline: { timeMs: number; value: number }[];
 };
@@ -52,7 +52,7 @@ export function computeWellSummary(input: DiagnosticInput): WellSummary {
       levelStatus: level.levelStatus,
       confidence: level.confidence,
     },
-    worstDiagnosis: { rule, state },
+    mostSevereDiagnosis: { rule, state },
     sparkline: createSparkline(input),
   };
 }

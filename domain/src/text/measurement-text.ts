@@ -1,7 +1,7 @@
 import type { Measurement, MeasurementKind } from '../records/index.ts';
 import type { Formatter } from '../units/index.ts';
 
-export const KIND_LABELS: Record<MeasurementKind, string> = {
+export const MEASUREMENT_KIND_LABELS: Record<MeasurementKind, string> = {
   static_level: 'Static level',
   dynamic_level: 'Dynamic level',
   depth: 'Depth',

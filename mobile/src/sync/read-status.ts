@@ -5,7 +5,7 @@ import {
   findOrphanedWells,
 } from './deleted-wells.ts';
 import type { SyncContext } from './sync-context.ts';
-import type { OrphanedWell, Rejection, SyncStatus } from './types.ts';
+import type { OrphanedWell, RejectedRecord, SyncStatus } from './types.ts';
 import {
   countUnsyncedRecords,
   findPendingUploads,
@@ -32,13 +32,13 @@ async function describeOrphanedWells(context: SyncContext): Promise<OrphanedWell
 /** Must run in a task of the write queue, so that all queries see the same state. */
 export async function readStatus(context: SyncContext): Promise<StoredStatus> {
   const pendingIds = new Set<string>();
-  const rejections: Rejection[] = [];
+  const rejectedRecords: RejectedRecord[] = [];
   for (const collection of COLLECTION_NAMES) {
     for (const document of await findUnsyncedDocuments(context, collection)) {
       const { id, syncState, rejectionMessage: message = '' } = document;
       const wellId = collection === 'settings' ? undefined : document.wellId;
       pendingIds.add(id);
-      if (syncState === 'rejected') rejections.push({ collection, id, wellId, message });
+      if (syncState === 'rejected') rejectedRecords.push({ collection, id, wellId, message });
     }
   }
 
@@ -55,7 +55,7 @@ export async function readStatus(context: SyncContext): Promise<StoredStatus> {
   return {
     pendingIds,
     failedUploads,
-    rejections,
+    rejectedRecords,
     orphanedWells: await describeOrphanedWells(context),
     lastSyncedAt: context.syncProgress.getProgress().lastSyncedAt,
   };

@@ -2,7 +2,7 @@ import type { CollectionName } from '@well/domain/sync';
 import type { Observable } from 'rxjs';
 
 /** A record that the server refused for good. It stays on the phone until it is edited or deleted. */
-export type Rejection = {
+export type RejectedRecord = {
   collection: CollectionName;
   id: string;
   wellId?: string;
@@ -19,7 +19,7 @@ export type SyncStatus = {
   pendingIds: ReadonlySet<string>;
   /** The photos whose latest upload failed. The next sync retries them. */
   failedUploads: ReadonlyMap<string, 'quota_exceeded' | 'other'>;
-  rejections: Rejection[];
+  rejectedRecords: RejectedRecord[];
   orphanedWells: OrphanedWell[];
   /** The end of the latest complete sync. It survives a restart. */
   lastSyncedAt?: string;

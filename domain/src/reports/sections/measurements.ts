@@ -5,7 +5,7 @@ import {
   describeTapeCorrection,
   formatCount,
   formatMeasurementValue,
-  KIND_LABELS,
+  MEASUREMENT_KIND_LABELS,
   listQualifiers,
 } from '../../text/index.ts';
 import type { Formatter } from '../../units/index.ts';
@@ -30,7 +30,9 @@ function listDetails(measurement: Measurement, formatter: Formatter): string[] {
   const { kind, valueM, pumpRunMin, spreadM, soundSpeedFactor, levelStatus, turbid } = measurement;
   const details = listQualifiers({ levelStatus, turbid });
   if (kind === 'yield' && valueM !== undefined) {
-    details.push(`${KIND_LABELS.dynamic_level} ${formatter.formatQuantity(valueM, 'length')}`);
+    details.push(
+      `${MEASUREMENT_KIND_LABELS.dynamic_level} ${formatter.formatQuantity(valueM, 'length')}`,
+    );
   }
   if (pumpRunMin !== undefined) {
     details.push(`Pump ran ${formatter.formatShortQuantity(pumpRunMin, 'minutes')}`);
@@ -46,7 +48,7 @@ function createRow(measurement: Measurement, formatter: Formatter): TableRow {
   const { takenAt, kind, confidence, note } = measurement;
   const cells = [
     `${formatter.formatDate(takenAt)}, ${formatter.formatTime(takenAt)}`,
-    KIND_LABELS[kind],
+    MEASUREMENT_KIND_LABELS[kind],
     formatResult(measurement, formatter),
     upperFirst(describeMethod(measurement, formatter)),
     upperFirst(confidence),

@@ -1,7 +1,12 @@
 import { getCrossSection, renderCrossSectionSvg } from '../../cross-section/index.ts';
 import { compareBySeverity, RULE_TITLES } from '../../diagnostics/index.ts';
 import { findLatestMeasurement, type MeasurementKind } from '../../records/index.ts';
-import { describeMethod, DISCLAIMER_TITLE, KIND_LABELS, listQualifiers } from '../../text/index.ts';
+import {
+  describeMethod,
+  DISCLAIMER_TITLE,
+  MEASUREMENT_KIND_LABELS,
+  listQualifiers,
+} from '../../text/index.ts';
 import {
   describeAssessmentBasis,
   getOverallStatus,
@@ -14,7 +19,7 @@ import { formatResult } from './measurements.ts';
 const SUMMARY_KINDS: MeasurementKind[] = ['static_level', 'yield', 'depth'];
 
 function createLatestFact(kind: MeasurementKind, { history, formatter }: ReportContext): Fact {
-  const label = KIND_LABELS[kind];
+  const label = MEASUREMENT_KIND_LABELS[kind];
   const measurement = findLatestMeasurement(history.measurements, kind);
   if (!measurement) return { label, value: '–', detail: 'Not measured' };
   const details = [

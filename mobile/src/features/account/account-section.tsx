@@ -13,7 +13,7 @@ import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/theme/metrics.ts';
 import { useFormatter } from '../preferences/preferences-provider.tsx';
 import { useAccount, useSyncStatus } from './account-context.ts';
-import { RejectionList } from './rejection-list.tsx';
+import { RejectedRecordList } from './rejected-record-list.tsx';
 import { SignInButton } from './sign-in-button.tsx';
 import { SignOutRow } from './sign-out-row.tsx';
 import { describeSyncStatus } from './sync-text.ts';
@@ -39,7 +39,7 @@ function SyncDetails({ status, isExpired }: { status: SyncStatus; isExpired: boo
         </Text>
       </Row>
       <Text>{message}</Text>
-      <RejectionList rejections={status.rejections} />
+      <RejectedRecordList rejectedRecords={status.rejectedRecords} />
       {isExpired ? (
         <SignInButton />
       ) : (

@@ -11,8 +11,8 @@ import type { Tone } from '../../ui/theme/colors.ts';
 
 type SyncText = { tone: Tone; icon: LucideIcon; label: string; message: string };
 
-export function countUnsyncedChanges({ pendingIds, rejections }: SyncStatus): number {
-  return new Set([...pendingIds, ...rejections.map(({ id }) => id)]).size;
+export function countUnsyncedChanges({ pendingIds, rejectedRecords }: SyncStatus): number {
+  return new Set([...pendingIds, ...rejectedRecords.map(({ id }) => id)]).size;
 }
 
 export function describeSyncStatus(status: SyncStatus, session: Session): SyncText {
@@ -27,7 +27,7 @@ export function describeSyncStatus(status: SyncStatus, session: Session): SyncTe
       message: `${localText}Sign in again to sync.`,
     };
   }
-  if (status.rejections.length > 0 || status.orphanedWells.length > 0) {
+  if (status.rejectedRecords.length > 0 || status.orphanedWells.length > 0) {
     return {
       tone: 'warning',
       icon: CloudAlert,

@@ -4,7 +4,7 @@ import {
   type AcceptedRow,
   type ColumnMapping,
 } from '@well/domain/import';
-import { formatMeasurementValue, KIND_LABELS } from '@well/domain/text';
+import { formatMeasurementValue, MEASUREMENT_KIND_LABELS } from '@well/domain/text';
 import { maxBy, minBy } from 'es-toolkit';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { Fragment } from 'react';
@@ -69,7 +69,7 @@ function ComparisonRow({ row, mapping }: { row: AcceptedRow; mapping: ColumnMapp
           <Text variant="caption">at {formatter.formatQuantity(valueM, 'length')}</Text>
         )}
         <Text variant="caption" color="textMuted">
-          {KIND_LABELS[kind]}
+          {MEASUREMENT_KIND_LABELS[kind]}
         </Text>
         <Text
           variant="caption"

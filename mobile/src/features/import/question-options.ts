@@ -1,6 +1,6 @@
 import type { DateOrder, TableInspection } from '@well/domain/import';
 import type { FlowUnit } from '@well/domain/records';
-import { KIND_LABELS } from '@well/domain/text';
+import { MEASUREMENT_KIND_LABELS } from '@well/domain/text';
 import { FLOW_UNIT_DEFINITIONS, parseNumber, type Formatter } from '@well/domain/units';
 
 const DATE_ORDER_LABELS: Record<DateOrder, string> = {
@@ -52,10 +52,10 @@ export const SIGN_OPTIONS = [
 
 export function listKindOptions(hasFlowColumn: boolean) {
   const options = [
-    { value: 'static_level', label: KIND_LABELS.static_level },
-    { value: 'dynamic_level', label: KIND_LABELS.dynamic_level },
+    { value: 'static_level', label: MEASUREMENT_KIND_LABELS.static_level },
+    { value: 'dynamic_level', label: MEASUREMENT_KIND_LABELS.dynamic_level },
     { value: 'depth', label: 'Well bottom' },
-    { value: 'yield', label: KIND_LABELS.yield },
+    { value: 'yield', label: MEASUREMENT_KIND_LABELS.yield },
   ] as const;
   return options.filter(({ value }) => hasFlowColumn || value !== 'yield');
 }

@@ -5,7 +5,7 @@ import {
   type Measurement,
   type Well,
 } from '@well/domain/records';
-import { KIND_LABELS } from '@well/domain/text';
+import { MEASUREMENT_KIND_LABELS } from '@well/domain/text';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDatabase } from '../../database/database-context.ts';
@@ -28,7 +28,10 @@ import {
 import { MeasurementValueFields } from './measurement-value-fields.tsx';
 import { useSaveMeasurement } from './use-save-measurement.tsx';
 
-const KIND_OPTIONS = MEASUREMENT_KINDS.map((value) => ({ value, label: KIND_LABELS[value] }));
+const KIND_OPTIONS = MEASUREMENT_KINDS.map((value) => ({
+  value,
+  label: MEASUREMENT_KIND_LABELS[value],
+}));
 
 const KIND_HINTS = {
   static_level: 'Static level: pump off for a few hours.',

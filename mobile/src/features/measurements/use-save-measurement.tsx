@@ -1,6 +1,6 @@
 import { findPlausibilityWarning, type PlausibilityWarning } from '@well/domain/geometry';
 import type { Measurement, RecordContent, Well } from '@well/domain/records';
-import { KIND_LABELS } from '@well/domain/text';
+import { MEASUREMENT_KIND_LABELS } from '@well/domain/text';
 import { useState } from 'react';
 import { firstValueFrom } from 'rxjs';
 import { useDatabase } from '../../database/database-context.ts';
@@ -56,7 +56,7 @@ export function useSaveMeasurement({ well: presetWell, original, onSaved }: Save
         return;
       }
       await writeDraft(draft, well);
-      showSnackbar({ text: `${KIND_LABELS[draft.kind]} saved` });
+      showSnackbar({ text: `${MEASUREMENT_KIND_LABELS[draft.kind]} saved` });
       onSaved(well, draft);
     },
   );

@@ -2,7 +2,7 @@ import type { Measurement } from '@well/domain/records';
 import {
   describeMethod,
   formatMeasurementValue,
-  KIND_LABELS,
+  MEASUREMENT_KIND_LABELS,
   listQualifiers,
 } from '@well/domain/text';
 import { useRouter } from 'expo-router';
@@ -30,7 +30,7 @@ export function MeasurementRow({ measurement }: { measurement: Measurement }) {
     <LogRow
       recordId={id}
       icon={method === 'acoustic' ? AudioWaveform : KIND_ICONS[kind]}
-      title={KIND_LABELS[kind]}
+      title={MEASUREMENT_KIND_LABELS[kind]}
       description={`${dateText} · ${describeMethod(measurement, formatter)}`}
       figure={formatMeasurementValue(measurement, formatter)}
       qualifiers={listQualifiers(measurement)}

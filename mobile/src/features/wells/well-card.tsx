@@ -50,7 +50,7 @@ export function WellCard({ item: { well, summary } }: { item: WellListItem }) {
   const status =
     summary.lastMeasuredAt === undefined
       ? UNMEASURED_STATUS
-      : getWellStatus(summary.worstDiagnosis);
+      : getWellStatus(summary.mostSevereDiagnosis);
   return (
     <Touchable
       label={[

@@ -2,7 +2,10 @@ import { expect, it } from 'vitest';
 import { searchWells } from './well-search.ts';
 
 function buildItem(name, { state = 'ok', lastMeasuredAt, clientLabel } = {}) {
-  return { well: { name, clientLabel }, summary: { lastMeasuredAt, worstDiagnosis: { state } } };
+  return {
+    well: { name, clientLabel },
+    summary: { lastMeasuredAt, mostSevereDiagnosis: { state } },
+  };
 }
 
 const ITEMS = [

@@ -14,7 +14,7 @@ function getLastMeasuredMs({ summary: { lastMeasuredAt } }: WellListItem): numbe
 
 const COMPARATORS: Record<WellOrder, Comparator> = {
   severity: (first, second) =>
-    compareBySeverity(first.summary.worstDiagnosis, second.summary.worstDiagnosis),
+    compareBySeverity(first.summary.mostSevereDiagnosis, second.summary.mostSevereDiagnosis),
   lastMeasured: (first, second) => getLastMeasuredMs(second) - getLastMeasuredMs(first),
   name: (first, second) => nameCollator.compare(first.well.name, second.well.name),
 };

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { Rejection } from '../../sync/types.ts';
+import type { RejectedRecord } from '../../sync/types.ts';
 import { Column } from '../../ui/layout.tsx';
 import { LinkRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -8,8 +8,8 @@ import { Text } from '../../ui/text.tsx';
 const MAX_ROW_COUNT = 5;
 
 const RECORD_LINKS: Record<
-  Rejection['collection'],
-  { name: string; getPath: (rejection: Rejection) => string }
+  RejectedRecord['collection'],
+  { name: string; getPath: (rejectedRecord: RejectedRecord) => string }
 > = {
   wells: { name: 'A well', getPath: ({ id }) => `/wells/${id}/edit` },
   measurements: {
@@ -28,26 +28,26 @@ const RECORD_LINKS: Record<
   settings: { name: 'A setting', getPath: () => '/settings' },
 };
 
-export function RejectionList({ rejections }: { rejections: Rejection[] }) {
+export function RejectedRecordList({ rejectedRecords }: { rejectedRecords: RejectedRecord[] }) {
   const router = useRouter();
-  if (rejections.length === 0) return null;
+  if (rejectedRecords.length === 0) return null;
   return (
     <Column>
-      {rejections.slice(0, MAX_ROW_COUNT).map((rejection) => {
-        const { name, getPath } = RECORD_LINKS[rejection.collection];
+      {rejectedRecords.slice(0, MAX_ROW_COUNT).map((rejectedRecord) => {
+        const { name, getPath } = RECORD_LINKS[rejectedRecord.collection];
         return (
           <LinkRow
-            key={rejection.id}
+            key={rejectedRecord.id}
             icon={TriangleAlert}
             tone="warning"
             title={`${name} was refused`}
-            description={`Check it and save it again. The server says: ${rejection.message}`}
-            onPress={() => router.navigate(getPath(rejection))}
+            description={`Check it and save it again. The server says: ${rejectedRecord.message}`}
+            onPress={() => router.navigate(getPath(rejectedRecord))}
           />
         );
       })}
-      {rejections.length > MAX_ROW_COUNT && (
-        <Text color="textMuted">And {rejections.length - MAX_ROW_COUNT} more.</Text>
+      {rejectedRecords.length > MAX_ROW_COUNT && (
+        <Text color="textMuted">And {rejectedRecords.length - MAX_ROW_COUNT} more.</Text>
       )}
     </Column>
   );
