@@ -52,6 +52,13 @@ async function sortByLastMeasured(page: Page) {
   await selectOption(page, 'Last measured');
 }
 
+function readDeviceSettings(page: Page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) => window.dev!.database.deviceSettings.observe().subscribe(resolve)),
+  );
+}
+
 async function shareTextReport(page: Page, wellName: string): Promise<string> {
   await openWell(page, wellName);
   await pressButton(page, 'Report');
@@ -106,8 +113,12 @@ test.describe('an engineer with 150 wells', () => {
 
   test('keeps the sort order after a restart', async ({ page }) => {
     await recordVisit(page, VISITS[0]);
+    // takenAt has whole seconds, and equal times sort by name.
+    await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 1000);
     await recordVisit(page, VISITS[5]);
     await sortByLastMeasured(page);
+    // A reload aborts a pending IndexedDB write.
+    await expect.poll(() => readDeviceSettings(page)).toEqual({ wellOrder: 'lastMeasured' });
 
     await page.reload();
 
