@@ -13,10 +13,12 @@ export async function runWorker<Result>(
   workerData: AggregationInput | ShardInput,
   signal?: AbortSignal,
 ): Promise<Result> {
-  // An inherited --import would be loaded again by each thread.
   await using worker = new Worker(moduleUrl, {
     workerData,
+    // An inherited --import would be loaded again by each thread.
     execArgv: [],
+    // With the environment of `node --watch`, a worker posts a message for each of its imports.
+    env: {},
     resourceLimits: RESOURCE_LIMITS,
   });
   const [result] = (await once(worker, 'message', { signal })) as [Result];
