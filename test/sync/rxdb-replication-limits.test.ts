@@ -56,11 +56,11 @@ function createPull(documents: RecordDocument[]): Options['pull'] {
 
 async function countPushedRecords(initialCheckpoint?: object): Promise<number> {
   let recordCount = 0;
-  async function handler(rows: unknown[]) {
+  async function countRows(rows: unknown[]) {
     recordCount += rows.length;
     return [];
   }
-  await runReplication({ push: { handler, initialCheckpoint } });
+  await runReplication({ push: { handler: countRows, initialCheckpoint } });
   return recordCount;
 }
 
