@@ -22,6 +22,7 @@ export const dayBisector = bisector((level: DailyLevel) => level.dayIndex);
 /** The inputs that the rules share, limited to the time since the last reset. */
 export type RuleContext = {
   well: DiagnosedWell;
+  evaluatedAt: string;
   nowMs: number;
   timelines: Timelines;
   dailyLevels: DailyLevel[];
@@ -70,6 +71,7 @@ export function createRuleContext({
   return {
     // A reset also ends the use of the passport's levels and flow.
     well: resetMs === -Infinity ? well : { totalDepthM, pumpIntakeM, pumpRatedFlowM3h },
+    evaluatedAt,
     nowMs,
     timelines,
     dailyLevels: listDailyLevels(timelines.static_level),

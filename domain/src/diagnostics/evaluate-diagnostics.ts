@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { createRuleContext } from './context.ts';
+import { createRuleContext, type RuleContext } from './context.ts';
 import { evaluateCasingLeak } from './rules/casing-leak.ts';
 import { evaluateClogging } from './rules/clogging.ts';
 import { evaluateDepletion } from './rules/depletion.ts';
@@ -10,12 +10,11 @@ import type { DiagnosticInput } from './types.ts';
 
 const MAX_INPUT_AGE_MS = 365 * millisecondsInDay;
 
-export type Diagnoses = ReturnType<typeof evaluateDiagnostics>;
+export type Diagnoses = ReturnType<typeof evaluateRules>;
 export type Diagnosis = Diagnoses[number];
 
-export function evaluateDiagnostics(input: DiagnosticInput) {
-  const { evaluatedAt } = input;
-  const context = createRuleContext(input);
+export function evaluateRules(context: RuleContext) {
+  const { evaluatedAt } = context;
   return [
     { rule: 'siltation', evaluatedAt, ...evaluateSiltation(context) },
     { rule: 'clogging', evaluatedAt, ...evaluateClogging(context) },
@@ -23,6 +22,10 @@ export function evaluateDiagnostics(input: DiagnosticInput) {
     { rule: 'casing_leak', evaluatedAt, ...evaluateCasingLeak(context) },
     { rule: 'pump_fault', evaluatedAt, ...evaluatePumpFault(context) },
   ] as const;
+}
+
+export function evaluateDiagnostics(input: DiagnosticInput): Diagnoses {
+  return evaluateRules(createRuleContext(input));
 }
 
 export function getMostSevereDiagnosis(diagnoses: Diagnoses): Diagnosis {

@@ -1,7 +1,7 @@
 import { daysInYear, millisecondsInDay } from 'date-fns/constants';
 import { median } from 'simple-statistics';
 import { createRuleContext } from '../diagnostics/context.ts';
-import { evaluateDiagnostics, hasOldInputs, type DiagnosticInput } from '../diagnostics/index.ts';
+import { evaluateRules, hasOldInputs, type DiagnosticInput } from '../diagnostics/index.ts';
 import { computeTrendMPerYear } from './trend.ts';
 
 const LEVEL_PERIOD_DAYS = daysInYear;
@@ -18,11 +18,12 @@ export type WellValues = {
 
 export function computeWellValues(input: DiagnosticInput): WellValues {
   const depthM = input.well.totalDepthM;
-  const hasWarning = evaluateDiagnostics(input).some(
+  const context = createRuleContext(input);
+  const hasWarning = evaluateRules(context).some(
     (diagnosis) => diagnosis.state === 'warning' && !hasOldInputs(diagnosis),
   );
 
-  const { dailyLevels, nowMs } = createRuleContext(input);
+  const { dailyLevels, nowMs } = context;
   const listLevels = (periodDays: number) =>
     dailyLevels.filter(({ dayIndex }) => nowMs / millisecondsInDay - dayIndex <= periodDays);
   const recentLevels = listLevels(LEVEL_PERIOD_DAYS);
